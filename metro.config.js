@@ -1,11 +1,12 @@
+const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+function createDirectoryPattern(directory) {
+  const absolutePath = path.join(__dirname, directory) + path.sep;
+  return new RegExp(`^${absolutePath.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}`);
+}
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // The server has its own node_modules, which Metro would otherwise crawl and watch.
+  resolver: { blockList: createDirectoryPattern('server') },
+});

@@ -1,0 +1,49 @@
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+
+import type { Billing } from './billing';
+
+export interface SharedFile {
+  name: string;
+  mimeType: string;
+  contents: string;
+}
+
+export interface PickedFile {
+  name: string;
+  /** In bytes; null when the file's provider does not report it. */
+  size: number | null;
+  /** Decodes the file as UTF-8. */
+  read(): Promise<string>;
+}
+
+/**
+ * Mount the picker to open it, and unmount it on either callback. Android shows a dialog; iOS
+ * draws a calendar in place. Dates are calendar dates as YYYY-MM-DD.
+ */
+export interface DatePickerProps {
+  value: string;
+  maximumDate: string;
+  accessibilityLabel: string;
+  onChange: (date: string) => void;
+  onDismiss: () => void;
+}
+
+/** Everything that differs between a release, a development build, the preview and the tests. */
+export interface PlatformServices {
+  apiBaseUrl: string;
+  appVersion: string;
+  billing: Billing;
+  /** Both share functions also resolve when the reader closes the share sheet. */
+  shareText: (message: string) => Promise<void>;
+  shareFile: (file: SharedFile) => Promise<void>;
+  /** Resolves to null when the reader closes the picker. */
+  pickCsvFile: () => Promise<PickedFile | null>;
+  DatePicker: ComponentType<DatePickerProps>;
+  getInstallId: () => Promise<string>;
+  hideSplashScreen: () => Promise<void>;
+  /** Applied over the root stack's options for full screens. */
+  stackScreenOptions?: NativeStackNavigationOptions;
+  /** Applied over the root stack's options for form sheets. */
+  sheetScreenOptions?: NativeStackNavigationOptions;
+}
