@@ -1,0 +1,58 @@
+import {
+  Body,
+  Controller,
+  Get,
+  HttpStatus,
+  NotImplementedException,
+  Param,
+  Post,
+  Query,
+} from '@nestjs/common';
+
+import { Public } from '../auth/public.decorator.js';
+import { UserId } from '../auth/session.decorator.js';
+import { RespondsWith } from '../http/responds-with.decorator.js';
+import {
+  type Book,
+  type BookParams,
+  bookParamsSchema,
+  bookSchema,
+  type NewBook,
+  newBookSchema,
+  type SearchPage,
+  searchPageSchema,
+  type SearchQuery,
+  searchQuerySchema,
+} from './books.schemas.js';
+
+@Controller('books')
+export class BooksController {
+  @Get('search')
+  @Public()
+  @RespondsWith(searchPageSchema)
+  searchBooks(
+    @UserId() userId: string | undefined,
+    @Query({ schema: searchQuerySchema }) query: SearchQuery,
+  ): Promise<SearchPage> {
+    throw new NotImplementedException();
+  }
+
+  @Get(':id')
+  @Public()
+  @RespondsWith(bookSchema)
+  getBook(
+    @UserId() userId: string | undefined,
+    @Param({ schema: bookParamsSchema }) params: BookParams,
+  ): Promise<Book> {
+    throw new NotImplementedException();
+  }
+
+  @Post()
+  @RespondsWith(bookSchema, HttpStatus.CREATED)
+  createOwnBook(
+    @UserId() userId: string,
+    @Body({ schema: newBookSchema }) body: NewBook,
+  ): Promise<Book> {
+    throw new NotImplementedException();
+  }
+}

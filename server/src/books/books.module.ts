@@ -1,0 +1,6 @@
+import { Module } from '@nestjs/common';
+
+import { BooksController } from './books.controller.js';
+
+@Module({ controllers: [BooksController] })
+export class BooksModule {}

@@ -1,0 +1,3 @@
+export const CATEGORIES = ['fiction', 'nonfiction'] as const;
+
+export type Category = (typeof CATEGORIES)[number];

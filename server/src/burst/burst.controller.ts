@@ -1,0 +1,18 @@
+import { Controller, Get, NotImplementedException, Query } from '@nestjs/common';
+
+import { UserId } from '../auth/session.decorator.js';
+import { type BookList, bookListSchema } from '../books/books.schemas.js';
+import { RespondsWith } from '../http/responds-with.decorator.js';
+import { type BurstQuery, burstQuerySchema } from './burst.schemas.js';
+
+@Controller('burst')
+export class BurstController {
+  @Get()
+  @RespondsWith(bookListSchema)
+  listBurstCards(
+    @UserId() userId: string,
+    @Query({ schema: burstQuerySchema }) query: BurstQuery,
+  ): Promise<BookList> {
+    throw new NotImplementedException();
+  }
+}

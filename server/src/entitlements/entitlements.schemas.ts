@@ -1,0 +1,11 @@
+import { z } from 'zod';
+
+import { textSchema } from '../http/common.schemas.js';
+
+export const receiptSchema = z
+  .object({
+    store: z.enum(['app_store', 'play_store']),
+    receipt: textSchema.min(1).max(16_384).describe('A signed transaction or a purchase token'),
+  })
+  .meta({ id: 'Receipt' });
+export type Receipt = z.infer<typeof receiptSchema>;

@@ -1,0 +1,16 @@
+import { Module } from '@nestjs/common';
+
+import { TasteModule } from '../taste/taste.module.js';
+import { DismissedController } from './dismissed.controller.js';
+import { HistoryController } from './history.controller.js';
+import { LibraryRepository } from './library.repository.js';
+import { LibraryService } from './library.service.js';
+import { SavedController } from './saved.controller.js';
+
+@Module({
+  imports: [TasteModule],
+  controllers: [HistoryController, SavedController, DismissedController],
+  providers: [LibraryService, LibraryRepository],
+  exports: [LibraryService],
+})
+export class LibraryModule {}

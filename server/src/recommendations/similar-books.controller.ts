@@ -1,0 +1,24 @@
+import { Controller, Get, NotImplementedException, Param } from '@nestjs/common';
+
+import { Public } from '../auth/public.decorator.js';
+import { UserId } from '../auth/session.decorator.js';
+import {
+  type BookList,
+  bookListSchema,
+  type BookParams,
+  bookParamsSchema,
+} from '../books/books.schemas.js';
+import { RespondsWith } from '../http/responds-with.decorator.js';
+
+@Controller('books')
+export class SimilarBooksController {
+  @Get(':id/similar')
+  @Public()
+  @RespondsWith(bookListSchema)
+  listSimilarBooks(
+    @UserId() userId: string | undefined,
+    @Param({ schema: bookParamsSchema }) params: BookParams,
+  ): Promise<BookList> {
+    throw new NotImplementedException();
+  }
+}
