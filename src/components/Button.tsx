@@ -1,0 +1,130 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import {
+  ActivityIndicator,
+  Pressable,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+import { createStyles } from '@/theme/createStyles';
+import { useTheme } from '@/theme/ThemeProvider';
+import { opacities, radii, sizes, spacing } from '@/theme/tokens';
+
+import { Text, type TextColor } from './Text';
+
+type ButtonVariant = 'primary' | 'secondary' | 'selected' | 'ghost' | 'danger';
+
+const LABEL_COLORS: Record<ButtonVariant, TextColor> = {
+  primary: 'onAccent',
+  secondary: 'text',
+  selected: 'accentText',
+  ghost: 'accentText',
+  danger: 'onAccent',
+};
+
+const SMALL_HEIGHT = 40;
+const SMALL_HIT_SLOP = (sizes.touchTarget - SMALL_HEIGHT) / 2;
+
+interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  /** `selected` is the active state of a toggle, such as Saved. */
+  variant?: ButtonVariant;
+  size?: 'small' | 'medium' | 'large';
+  icon?: LucideIcon;
+  /** Monospace text after the label, such as "2 left today". */
+  detail?: string;
+  isDisabled?: boolean;
+  isLoading?: boolean;
+  accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  size = 'medium',
+  icon: Icon,
+  detail,
+  isDisabled = false,
+  isLoading = false,
+  accessibilityLabel,
+  style,
+}: ButtonProps): ReactElement {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const color = LABEL_COLORS[variant];
+  const isSmall = size === 'small';
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={accessibilityLabel ?? (detail ? `${label}, ${detail}` : label)}
+      aria-busy={isLoading}
+      disabled={isDisabled || isLoading}
+      hitSlop={isSmall ? SMALL_HIT_SLOP : undefined}
+      onPress={onPress}
+      style={({ pressed }) => [
+        styles.button,
+        styles[size],
+        styles[variant],
+        pressed && styles[`${variant}Pressed`],
+        isDisabled && styles.disabled,
+        style,
+      ]}
+    >
+      <View style={[styles.content, isSmall && styles.smallContent, isLoading && styles.hidden]}>
+        {Icon && <Icon size={isSmall ? sizes.iconSmall : 18} color={colors[color]} />}
+        <Text
+          variant={isSmall ? 'smallMedium' : 'button'}
+          color={color}
+          align="center"
+          style={styles.label}
+        >
+          {label}
+          {detail && <Text variant="metadata" color={color}>{` · ${detail}`}</Text>}
+        </Text>
+      </View>
+      {isLoading && (
+        <ActivityIndicator aria-hidden color={colors[color]} style={StyleSheet.absoluteFill} />
+      )}
+    </Pressable>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  button: {
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+    borderWidth: sizes.border,
+    borderColor: colors.transparent,
+    borderRadius: radii.button,
+  },
+  small: { minHeight: SMALL_HEIGHT, paddingHorizontal: 10, borderRadius: radii.field },
+  medium: { minHeight: 48, paddingHorizontal: spacing.lg },
+  large: { minHeight: 52, paddingHorizontal: spacing.xl },
+  primary: { backgroundColor: colors.accent },
+  primaryPressed: { backgroundColor: colors.accentPressed },
+  secondary: { backgroundColor: colors.raised, borderColor: colors.border },
+  secondaryPressed: { backgroundColor: colors.pressed },
+  selected: { backgroundColor: colors.accentTint, borderColor: colors.accent },
+  selectedPressed: { opacity: opacities.pressed },
+  ghost: { backgroundColor: colors.transparent },
+  ghostPressed: { backgroundColor: colors.accentTint },
+  danger: { backgroundColor: colors.danger },
+  dangerPressed: { backgroundColor: colors.dangerPressed },
+  disabled: { opacity: opacities.disabled },
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
+  smallContent: { gap: spacing.xs },
+  hidden: { opacity: 0 },
+  label: { flexShrink: 1 },
+}));

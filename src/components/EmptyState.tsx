@@ -1,0 +1,60 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/theme/tokens';
+
+import { Button } from './Button';
+import { FannedCovers } from './cover/FannedCovers';
+import { IconTile, type Tone } from './IconTile';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  /** Without an icon, the illustration is three fanned covers. */
+  icon?: LucideIcon;
+  tone?: Tone;
+  title: string;
+  message: string;
+  action?: { label: string; onPress: () => void; icon?: LucideIcon; isLoading?: boolean };
+  /** Shown below the button, such as a secondary action. */
+  children?: ReactNode;
+}
+
+export function EmptyState({
+  icon,
+  tone,
+  title,
+  message,
+  action,
+  children,
+}: EmptyStateProps): ReactElement {
+  return (
+    <View style={styles.container}>
+      {icon ? <IconTile icon={icon} tone={tone} size="large" /> : <FannedCovers />}
+      <View style={styles.text}>
+        <Text role="heading" variant="title" align="center">
+          {title}
+        </Text>
+        <Text color="textSecondary" align="center">
+          {message}
+        </Text>
+      </View>
+      <View style={styles.actions}>
+        {action && <Button {...action} />}
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xl,
+    padding: spacing.screen,
+  },
+  text: { gap: spacing.sm, maxWidth: 300 },
+  actions: { gap: spacing.xs, minWidth: 180, maxWidth: '100%' },
+});

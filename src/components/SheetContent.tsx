@@ -1,0 +1,63 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStyles } from '@/theme/createStyles';
+import { spacing } from '@/theme/tokens';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface SheetContentProps {
+  title: string;
+  subtitle?: string;
+  leading?: ReactNode;
+  onClose?: () => void;
+  children: ReactNode;
+}
+
+/** Root of a form sheet route. It does not grow, so the `fitToContents` detent can measure it. */
+export function SheetContent({
+  title,
+  subtitle,
+  leading,
+  onClose,
+  children,
+}: SheetContentProps): ReactElement {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <ScrollView
+      nestedScrollEnabled
+      automaticallyAdjustKeyboardInsets
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.sheet}
+      contentContainerStyle={[styles.content, { paddingBottom: bottom + spacing.xl }]}
+    >
+      <View style={styles.header}>
+        {leading}
+        <View style={styles.titles}>
+          <Text role="heading" variant="title">
+            {title}
+          </Text>
+          {subtitle && (
+            <Text color="textSecondary" numberOfLines={2}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {onClose && <IconButton icon={X} accessibilityLabel="Close" onPress={onClose} />}
+      </View>
+      {children}
+    </ScrollView>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  sheet: { flexGrow: 0, backgroundColor: colors.card },
+  content: { gap: spacing.xl, paddingTop: spacing.section, paddingHorizontal: spacing.screen },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  titles: { flex: 1 },
+}));

@@ -1,0 +1,84 @@
+import Trash from 'lucide-react-native/icons/trash-2';
+import { useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { Pressable } from 'react-native-gesture-handler';
+import ReanimatedSwipeable, {
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { createStyles } from '@/theme/createStyles';
+import { useTheme } from '@/theme/ThemeProvider';
+import { sizes, spacing } from '@/theme/tokens';
+import { fontScaleLimits } from '@/theme/typography';
+
+import { Text } from './Text';
+
+interface SwipeToRemoveProps {
+  /** A recycled list cell keeps its state, so the row closes when `itemId` changes. */
+  itemId: string;
+  accessibilityLabel: string;
+  onRemove: () => void;
+  children: ReactNode;
+}
+
+export function SwipeToRemove({
+  itemId,
+  accessibilityLabel,
+  onRemove,
+  children,
+}: SwipeToRemoveProps): ReactElement {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  const [openItemId, setOpenItemId] = useState<string | null>(null);
+
+  useLayoutEffect(() => {
+    swipeableRef.current?.reset();
+  }, [itemId]);
+
+  function renderRemoveButton(): ReactElement {
+    return (
+      <Pressable
+        role="button"
+        aria-label={accessibilityLabel}
+        aria-hidden={openItemId !== itemId}
+        onPress={() => {
+          swipeableRef.current?.close();
+          onRemove();
+        }}
+        style={({ pressed }) => [styles.button, pressed && styles.pressed]}
+      >
+        <Trash size={sizes.icon} color={colors.onAccent} />
+        <Text
+          variant="smallMedium"
+          color="onAccent"
+          maxFontSizeMultiplier={fontScaleLimits.compact}
+        >
+          Remove
+        </Text>
+      </Pressable>
+    );
+  }
+
+  return (
+    <ReanimatedSwipeable
+      ref={swipeableRef}
+      overshootRight={false}
+      renderRightActions={renderRemoveButton}
+      onSwipeableWillOpen={() => setOpenItemId(itemId)}
+      onSwipeableWillClose={() => setOpenItemId(null)}
+    >
+      {children}
+    </ReanimatedSwipeable>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  button: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    width: 88,
+    backgroundColor: colors.danger,
+  },
+  pressed: { backgroundColor: colors.dangerPressed },
+}));

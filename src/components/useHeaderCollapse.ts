@@ -1,0 +1,19 @@
+import { useCallback, useState } from 'react';
+import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+
+import { HEADER_OVERLAP } from './Header';
+
+interface HeaderCollapse {
+  isCollapsed: boolean;
+  onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
+}
+
+/** Pass `onScroll` to a scroll view or list, and `isCollapsed` to `Header` or `NavigationBar`. */
+export function useHeaderCollapse(thresholdOffset: number = HEADER_OVERLAP): HeaderCollapse {
+  const [isCollapsed, setIsCollapsed] = useState(false);
+  const onScroll = useCallback<HeaderCollapse['onScroll']>(
+    (event) => setIsCollapsed(event.nativeEvent.contentOffset.y > thresholdOffset),
+    [thresholdOffset],
+  );
+  return { isCollapsed, onScroll };
+}
