@@ -2,6 +2,7 @@ module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [
     ['module-resolver', { cwd: 'packagejson', alias: { '@': './src' } }],
+    './scripts/inlineApiUrlPlugin.js',
     // zod uses `export * as`, which the React Native preset does not transform.
     '@babel/plugin-transform-export-namespace-from',
     // The worklets plugin must be last.

@@ -26,6 +26,11 @@ function createImportRules(forbiddenLayers) {
     allowTypeImports: true,
     message: 'Import lucide-react-native/icons/<name>: the index adds 2.3 MB to the bundle.',
   }));
+  paths.push({
+    name: 'date-fns',
+    allowTypeImports: true,
+    message: 'Import date-fns/<function>: Metro bundles everything that the index exports.',
+  });
   const patterns = [
     { regex: String.raw`^(\.\./)+(dev|test|scripts|server)/`, message: 'src/ is self-contained.' },
     ...forbiddenLayers.map((layer) => ({
@@ -51,6 +56,14 @@ export default defineConfig(
     'src/api/generated/',
   ]),
   js.configs.recommended,
+  {
+    files: ['index.js'],
+    languageOptions: {
+      parserOptions: { ecmaFeatures: { jsx: true } },
+      globals: { process: 'readonly' },
+    },
+    rules: { 'no-restricted-imports': ['error', { patterns: ['./dev/*', './test/*'] }] },
+  },
   {
     files: ['*.config.js', 'scripts/*.js'],
     languageOptions: {

@@ -52,5 +52,10 @@ export function createBrowserServices(apiBaseUrl: string, billing: Billing): Pla
     hideSplashScreen: () => Promise.resolve(),
     // The web stack hides covered screens with display: none, where a FlashList mounts every row.
     stackScreenOptions: { presentation: 'transparentModal' },
+    // The web stack has no form sheet, so the content is aligned to the bottom over a scrim.
+    sheetScreenOptions: {
+      presentation: 'transparentModal',
+      contentStyle: { justifyContent: 'flex-end', backgroundColor: 'rgba(0, 0, 0, 0.55)' },
+    },
   };
 }

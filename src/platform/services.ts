@@ -1,6 +1,8 @@
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 
+import type { Appearance } from '@/theme/appearanceStore';
+
 import type { Billing } from './billing';
 
 export interface SharedFile {
@@ -18,8 +20,9 @@ export interface PickedFile {
 }
 
 /**
- * Mount the picker to open it, and unmount it on either callback. Android shows a dialog; iOS
- * draws a calendar in place. Dates are calendar dates as YYYY-MM-DD.
+ * Mount the picker to open it, and unmount it on `onDismiss`. Android shows a dialog, which is
+ * dismissed after a choice too; iOS draws a calendar in place, which stays until it is unmounted.
+ * Dates are calendar dates as YYYY-MM-DD.
  */
 export interface DatePickerProps {
   value: string;
@@ -42,6 +45,8 @@ export interface PlatformServices {
   DatePicker: ComponentType<DatePickerProps>;
   getInstallId: () => Promise<string>;
   hideSplashScreen: () => Promise<void>;
+  /** Applies the reader's override to native views, such as the keyboard and the date picker. */
+  setNativeAppearance?: (appearance: Appearance) => void;
   /** Applied over the root stack's options for full screens. */
   stackScreenOptions?: NativeStackNavigationOptions;
   /** Applied over the root stack's options for form sheets. */

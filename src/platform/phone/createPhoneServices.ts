@@ -1,0 +1,26 @@
+import { Appearance } from 'react-native';
+import BootSplash from 'react-native-bootsplash';
+import { getVersion } from 'react-native-device-info';
+
+import type { Billing } from '../billing';
+import type { PlatformServices } from '../services';
+import { getInstallId } from './installId';
+import { PhoneDatePicker } from './PhoneDatePicker';
+import { pickCsvFile } from './pickCsvFile';
+import { shareFile, shareText } from './sharing';
+
+export function createPhoneServices(apiBaseUrl: string, billing: Billing): PlatformServices {
+  return {
+    apiBaseUrl,
+    appVersion: getVersion(),
+    billing,
+    shareText,
+    shareFile,
+    pickCsvFile,
+    DatePicker: PhoneDatePicker,
+    getInstallId,
+    hideSplashScreen: () => BootSplash.hide({ fade: true }),
+    setNativeAppearance: (appearance) =>
+      Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
+  };
+}

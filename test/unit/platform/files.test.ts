@@ -1,0 +1,67 @@
+import { pick } from '@react-native-documents/picker';
+import { Share } from 'react-native';
+import { FileSystem } from 'react-native-file-access';
+import FileShare from 'react-native-share';
+
+import { pickCsvFile } from '@/platform/phone/pickCsvFile';
+import { shareFile, shareText } from '@/platform/phone/sharing';
+
+jest.mock('react-native-share', () => ({ open: jest.fn() }));
+jest.mock('react-native-file-access', () => ({
+  Dirs: { CacheDir: '/cache' },
+  FileSystem: { readFile: jest.fn(), writeFile: jest.fn() },
+}));
+jest.mock('@react-native-documents/picker', () => ({
+  pick: jest.fn(),
+  types: {},
+  errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
+  isErrorWithCode: (error: object) => 'code' in error,
+}));
+
+test("shareText opens React Native's share sheet", async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+
+  await shareText('Rebecca by Daphne du Maurier');
+
+  expect(share).toHaveBeenCalledWith({ message: 'Rebecca by Daphne du Maurier' });
+});
+
+test('shareFile shares the contents as a file in the cache', async () => {
+  await shareFile({ name: 'my library.csv', mimeType: 'text/csv', contents: 'Title\nÉmile' });
+
+  expect(FileSystem.writeFile).toHaveBeenCalledWith('/cache/my library.csv', 'Title\nÉmile');
+  expect(FileShare.open).toHaveBeenCalledWith({
+    url: 'file:///cache/my%20library.csv',
+    type: 'text/csv',
+    failOnCancel: false,
+  });
+});
+
+describe('pickCsvFile', () => {
+  beforeEach(() => {
+    jest.mocked(pick).mockResolvedValue([{ name: 'a.csv', size: 12, uri: 'content://a' }] as never);
+  });
+
+  test('reports the size without reading the file', async () => {
+    expect(await pickCsvFile()).toMatchObject({ name: 'a.csv', size: 12 });
+    expect(FileSystem.readFile).not.toHaveBeenCalled();
+  });
+
+  test('reads the picked URI on request', async () => {
+    await (await pickCsvFile())?.read();
+
+    expect(FileSystem.readFile).toHaveBeenCalledWith('content://a');
+  });
+
+  test('returns null when the picker is closed', async () => {
+    jest.mocked(pick).mockRejectedValue({ code: 'OPERATION_CANCELED' });
+
+    expect(await pickCsvFile()).toBeNull();
+  });
+
+  test('rejects when the picker fails', async () => {
+    jest.mocked(pick).mockRejectedValue(new Error('No provider'));
+
+    await expect(pickCsvFile()).rejects.toThrow('No provider');
+  });
+});
