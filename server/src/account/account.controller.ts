@@ -1,17 +1,7 @@
-import {
-  Body,
-  Controller,
-  Delete,
-  Get,
-  HttpCode,
-  HttpStatus,
-  NotImplementedException,
-  Patch,
-  Put,
-} from '@nestjs/common';
+import { Body, Controller, Delete, Get, HttpCode, HttpStatus, Patch, Put } from '@nestjs/common';
 
 import { CurrentSession, UserId } from '../auth/session.decorator.js';
-import { type Session } from '../auth/sessions.repository.js';
+import type { Session } from '../auth/sessions.repository.js';
 import { RespondsWith } from '../http/responds-with.decorator.js';
 import {
   type PasswordUpdate,
@@ -21,13 +11,16 @@ import {
   type ProfileUpdate,
   profileUpdateSchema,
 } from './account.schemas.js';
+import { AccountService } from './account.service.js';
 
 @Controller('account')
 export class AccountController {
+  constructor(private readonly account: AccountService) {}
+
   @Get()
   @RespondsWith(profileSchema)
   getProfile(@UserId() userId: string): Promise<Profile> {
-    throw new NotImplementedException();
+    return this.account.getProfile(userId);
   }
 
   @Patch()
@@ -36,13 +29,13 @@ export class AccountController {
     @UserId() userId: string,
     @Body({ schema: profileUpdateSchema }) body: ProfileUpdate,
   ): Promise<Profile> {
-    throw new NotImplementedException();
+    return this.account.updateProfile(userId, body);
   }
 
   @Delete()
   @HttpCode(HttpStatus.NO_CONTENT)
   deleteAccount(@UserId() userId: string): Promise<void> {
-    throw new NotImplementedException();
+    return this.account.deleteAccount(userId);
   }
 
   @Put('password')
@@ -51,6 +44,6 @@ export class AccountController {
     @CurrentSession() session: Session,
     @Body({ schema: passwordUpdateSchema }) body: PasswordUpdate,
   ): Promise<void> {
-    throw new NotImplementedException();
+    return this.account.setPassword(session, body);
   }
 }

@@ -1,6 +1,8 @@
 import { Module } from '@nestjs/common';
 
+import { AuthModule } from '../auth/auth.module.js';
 import { AccountController } from './account.controller.js';
+import { AccountService } from './account.service.js';
 
-@Module({ controllers: [AccountController] })
+@Module({ imports: [AuthModule], controllers: [AccountController], providers: [AccountService] })
 export class AccountModule {}

@@ -1,11 +1,4 @@
-import {
-  Body,
-  Controller,
-  HttpCode,
-  HttpStatus,
-  NotImplementedException,
-  Post,
-} from '@nestjs/common';
+import { Body, Controller, HttpCode, HttpStatus, Post } from '@nestjs/common';
 
 import { RespondsWith } from '../http/responds-with.decorator.js';
 import {
@@ -18,17 +11,24 @@ import {
   type SignInResult,
   signInResultSchema,
 } from './auth.schemas.js';
+import { AuthService } from './auth.service.js';
 import { Public } from './public.decorator.js';
 import { CurrentSession } from './session.decorator.js';
-import { type Session } from './sessions.repository.js';
+import type { Session } from './sessions.repository.js';
+import { SessionsService } from './sessions.service.js';
 
 @Controller('auth')
 export class AuthController {
+  constructor(
+    private readonly auth: AuthService,
+    private readonly sessions: SessionsService,
+  ) {}
+
   @Post('magic-link')
   @Public()
   @HttpCode(HttpStatus.ACCEPTED)
   sendMagicLink(@Body({ schema: magicLinkRequestSchema }) body: MagicLinkRequest): Promise<void> {
-    throw new NotImplementedException();
+    return this.auth.sendMagicLink(body.email);
   }
 
   @Post('verify')
@@ -37,7 +37,7 @@ export class AuthController {
   verifyMagicLink(
     @Body({ schema: linkVerificationSchema }) body: LinkVerification,
   ): Promise<SignInResult> {
-    throw new NotImplementedException();
+    return this.auth.verifyMagicLink(body.token);
   }
 
   @Post('password')
@@ -46,12 +46,12 @@ export class AuthController {
   signInWithPassword(
     @Body({ schema: credentialsSchema }) body: Credentials,
   ): Promise<SignInResult> {
-    throw new NotImplementedException();
+    return this.auth.signInWithPassword(body);
   }
 
   @Post('signout')
   @HttpCode(HttpStatus.NO_CONTENT)
   signOut(@CurrentSession() session: Session): Promise<void> {
-    throw new NotImplementedException();
+    return this.sessions.endSession(session);
   }
 }

@@ -10,7 +10,7 @@ export async function runCommand(command: () => Promise<void>): Promise<void> {
   }
 }
 
-function describeError(error: unknown): string {
+export function describeError(error: unknown): string {
   if (error instanceof DrizzleQueryError) {
     return describeError(error.cause);
   }

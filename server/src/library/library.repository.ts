@@ -39,7 +39,7 @@ export class LibraryRepository {
       .where(and(eq(table.user_id, userId), isAfterCursor))
       .orderBy(desc(table.created_at), desc(table.id))
       .limit(limit);
-    return rows.map(({ record, book }) => ({ ...record, book }) as LibraryItem<List>);
+    return rows.map(({ record, book }) => ({ ...record, book }));
   }
 
   /** Returns undefined if `bookId` does not exist or belongs to another reader. */

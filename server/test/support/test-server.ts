@@ -37,6 +37,10 @@ export async function startTestServer(environment: Record<string, string> = {}) 
     await testDatabase.drop();
   });
 
+  function createClient(token: string) {
+    return supertest.agent(url).auth(token, { type: 'bearer' });
+  }
+
   async function createReader(profile: Partial<typeof profiles.$inferInsert> = {}) {
     const id = randomUUID();
     const email = profile.email ?? `${id}@example.com`;
@@ -45,14 +49,23 @@ export async function startTestServer(environment: Record<string, string> = {}) 
     await database.client
       .insert(sessions)
       .values({ token_hash: hashToken(token), user_id: id, expires_at: new Date('2100-01-01') });
-    return { id, email, token, api: supertest.agent(url).auth(token, { type: 'bearer' }) };
+    return { id, email, token, api: createClient(token) };
   }
 
   async function insertBooks(rows: (Partial<NewBookRow> & { id: string })[]) {
     await database.client.insert(books).values(rows.map(buildBook));
   }
 
-  return { app, url, config, database, guest: supertest(url), createReader, insertBooks };
+  return {
+    app,
+    url,
+    config,
+    database,
+    guest: supertest(url),
+    createClient,
+    createReader,
+    insertBooks,
+  };
 }
 
 function buildBook(row: Partial<NewBookRow> & { id: string }): NewBookRow {
