@@ -24,9 +24,12 @@ import {
   type SearchQuery,
   searchQuerySchema,
 } from './books.schemas.js';
+import { BooksService } from './books.service.js';
 
 @Controller('books')
 export class BooksController {
+  constructor(private readonly books: BooksService) {}
+
   @Get('search')
   @Public()
   @RespondsWith(searchPageSchema)
@@ -44,7 +47,7 @@ export class BooksController {
     @UserId() userId: string | undefined,
     @Param({ schema: bookParamsSchema }) params: BookParams,
   ): Promise<Book> {
-    throw new NotImplementedException();
+    return this.books.getBook(userId, params.id);
   }
 
   @Post()
@@ -53,6 +56,6 @@ export class BooksController {
     @UserId() userId: string,
     @Body({ schema: newBookSchema }) body: NewBook,
   ): Promise<Book> {
-    throw new NotImplementedException();
+    return this.books.createOwnBook(userId, body);
   }
 }

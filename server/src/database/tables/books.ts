@@ -19,6 +19,8 @@ export const books = pgTable(
   {
     id: text().primaryKey(),
     title: text().notNull(),
+    /** Subtitled, original and regional titles, for search and matching. */
+    alternative_titles: text().array().notNull().default([]),
     authors: text().array().notNull(),
     categories: text().array().notNull().default([]),
     /** Null only for a reader's own book of unknown category. */
@@ -40,9 +42,15 @@ export const books = pgTable(
     /** Set for a reader's own book, which only that reader can see. */
     owner_id: uuid().references(() => profiles.id, { onDelete: 'cascade' }),
     fetched_at: defineTimestamp().notNull().defaultNow(),
+    title_search_key: text().generatedAlwaysAs(
+      sql`build_title_search_key(title, alternative_titles, series_name)`,
+    ),
+    author_search_key: text().generatedAlwaysAs(sql`build_author_search_key(authors)`),
   },
   (table) => [
     index().on(table.owner_id),
+    index().using('gin', table.title_search_key.op('gin_trgm_ops')),
+    index().using('gin', table.author_search_key.op('gin_trgm_ops')),
     check('books_category', sql`${table.is_fiction} IS NOT NULL OR ${table.owner_id} IS NOT NULL`),
     check('books_avg_rating', sql`${table.avg_rating} BETWEEN 0 AND 5`),
     check('books_ratings_count', sql`${table.ratings_count} >= 0`),

@@ -1,0 +1,70 @@
+// Normalization of titles and author names, for deciding whether two records are the same work.
+
+/** Letters that Unicode decomposition leaves intact. */
+const LETTER_EQUIVALENTS: Record<string, string> = {
+  æ: 'ae',
+  ð: 'd',
+  đ: 'd',
+  ı: 'i',
+  ł: 'l',
+  ø: 'o',
+  œ: 'oe',
+  ß: 'ss',
+  þ: 'th',
+};
+const NAME_AFFIXES = new Set(['jr', 'sr', 'ii', 'iii', 'phd', 'md', 'dr', 'sir']);
+const SERIES_SUFFIX = /\s*\(([^()]*#\s?-?\d[^()]*)\)\s*$/;
+const SUBTITLE_SEPARATOR = /\s*:\s+|[,;]\s+or,?\s+|\s+[-–—]\s+|\s+\(/i;
+
+export function collapseWhitespace(text: string): string {
+  return text.replace(/\s+/g, ' ').trim();
+}
+
+/** Returns lowercase words without accents or punctuation, or `text` itself if it has no word. */
+export function normalizeText(text: string): string {
+  const words = text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f'’‘`ʼ]/gu, '')
+    .replace(/[æðđıłøœßþ]/g, (letter) => LETTER_EQUIVALENTS[letter] ?? letter)
+    .replaceAll('&', ' and ')
+    .replace(/[^\p{L}\p{M}\p{N}+]+/gu, ' ')
+    .trim();
+  return words || text.trim();
+}
+
+/** Splits "Dune (Dune Chronicles, #1)" into "Dune" and "Dune Chronicles, #1". */
+export function splitSeriesSuffix(text: string): { title: string; suffix: string | undefined } {
+  const collapsedText = collapseWhitespace(text);
+  const match = SERIES_SUFFIX.exec(collapsedText);
+  return match && match.index > 0
+    ? { title: collapsedText.slice(0, match.index), suffix: match[1] }
+    : { title: collapsedText, suffix: undefined };
+}
+
+/** Splits `title` at its first subtitle separator. The subtitle is empty if there is none. */
+export function splitSubtitle(title: string): { mainTitle: string; subtitle: string } {
+  const index = title.search(SUBTITLE_SEPARATOR);
+  return index > 0
+    ? { mainTitle: title.slice(0, index), subtitle: title.slice(index) }
+    : { mainTitle: title, subtitle: '' };
+}
+
+/** Returns a key that ignores case, accents, punctuation, spacing and a leading article. */
+export function getTitleKey(title: string): string {
+  return normalizeText(title)
+    .replace(/^(the|an|a) /, '')
+    .replaceAll(' ', '');
+}
+
+/** Returns the normalized words of `name`, without affixes such as "Jr.". */
+export function getNameParts(name: string): string[] {
+  const parts = normalizeText(name).split(' ');
+  const significantParts = parts.filter((part) => !NAME_AFFIXES.has(part));
+  return significantParts.length > 0 ? significantParts : parts;
+}
+
+/** Returns a key that is equal for "J.K. Rowling", "JK Rowling" and "J. K. Rowling". */
+export function getAuthorKey(name: string): string {
+  return normalizeText(name).replaceAll(' ', '');
+}

@@ -1,0 +1,39 @@
+import { Injectable } from '@nestjs/common';
+import { and, eq } from 'drizzle-orm';
+
+import { Database } from '../database/database.js';
+import { type BookRow, books } from '../database/tables/books.js';
+import { isVisibleTo } from './book-visibility.js';
+
+export type OwnBookRow = Pick<BookRow, 'id' | 'title' | 'authors' | 'is_fiction' | 'info_link'> &
+  Partial<Pick<BookRow, 'isbn13' | 'goodreads_id' | 'page_count' | 'published_year'>>;
+
+const BATCH_SIZE = 1000;
+
+@Injectable()
+export class BooksRepository {
+  constructor(private readonly database: Database) {}
+
+  async findVisible(userId: string | undefined, id: string): Promise<BookRow | undefined> {
+    const [book] = await this.database.client
+      .select()
+      .from(books)
+      .where(and(eq(books.id, id), isVisibleTo(userId)));
+    return book;
+  }
+
+  countOwnBooks(userId: string): Promise<number> {
+    return this.database.client.$count(books, eq(books.owner_id, userId));
+  }
+
+  /** Inserts `rows`, except those whose id exists. */
+  async insertOwnBooks(userId: string, rows: readonly OwnBookRow[]): Promise<void> {
+    for (let offset = 0; offset < rows.length; offset += BATCH_SIZE) {
+      const batch = rows.slice(offset, offset + BATCH_SIZE);
+      await this.database.client
+        .insert(books)
+        .values(batch.map((row) => ({ ...row, owner_id: userId })))
+        .onConflictDoNothing();
+    }
+  }
+}

@@ -1,0 +1,42 @@
+import { HttpStatus, Injectable } from '@nestjs/common';
+
+import { ProfileLock } from '../database/profile-lock.js';
+import { ApiError } from '../http/api-error.js';
+import { createBookNotFoundError } from './book-errors.js';
+import { BooksRepository, type OwnBookRow } from './books.repository.js';
+import type { Book, NewBook } from './books.schemas.js';
+import { buildOwnBook, MAX_OWN_BOOK_COUNT } from './own-book.js';
+
+@Injectable()
+export class BooksService {
+  constructor(
+    private readonly profileLock: ProfileLock,
+    private readonly books: BooksRepository,
+  ) {}
+
+  async getBook(userId: string | undefined, id: string): Promise<Book> {
+    const book = await this.books.findVisible(userId, id);
+    if (!book) {
+      throw createBookNotFoundError();
+    }
+    return book;
+  }
+
+  async createOwnBook(userId: string, { title, author, category }: NewBook): Promise<Book> {
+    const is_fiction = category ? category === 'fiction' : null;
+    const book = buildOwnBook(userId, { title, authors: [author], is_fiction });
+    await this.addOwnBooks(userId, [book]);
+    return this.getBook(userId, book.id);
+  }
+
+  /** Adds those of `rows` that the reader does not have yet, or none if they exceed the limit. */
+  addOwnBooks(userId: string, rows: readonly OwnBookRow[]): Promise<void> {
+    return this.profileLock.runExclusively(userId, async () => {
+      await this.books.insertOwnBooks(userId, rows);
+      if ((await this.books.countOwnBooks(userId)) > MAX_OWN_BOOK_COUNT) {
+        const message = `A reader can have at most ${MAX_OWN_BOOK_COUNT} own books`;
+        throw new ApiError(HttpStatus.CONFLICT, 'own_book_limit_reached', message);
+      }
+    });
+  }
+}

@@ -1,0 +1,125 @@
+import { getAuthorKey, getTitleKey } from '../books/book-text.js';
+import { buildInfoLink } from '../books/info-link.js';
+import { isSameAuthor, WorkIndex } from '../books/work-index.js';
+import type { CatalogBook } from './catalog-book.js';
+
+/** Maps each imported book to the bundled record of the same work. */
+type BookPairs = Map<CatalogBook, CatalogBook>;
+
+/**
+ * Returns one book per work. Readers' records refer to the ids in `storedIds`, so those are kept;
+ * otherwise a work in both sources takes the bundled id. Merging a result again changes nothing.
+ */
+export function mergeCatalog(
+  bundledBooks: readonly CatalogBook[],
+  importedBooks: readonly CatalogBook[],
+  storedIds: ReadonlySet<string> = new Set(),
+): CatalogBook[] {
+  const pairs = pairBooks(bundledBooks, importedBooks, storedIds);
+  const authorNames = mapAuthorNames(bundledBooks, pairs);
+  const seriesNames = mapSeriesNames(pairs);
+
+  const mergedBooks = importedBooks.map((book) => {
+    const authors = book.authors.map((name) => authorNames.get(getAuthorKey(name)) ?? name);
+    const imported = {
+      ...book,
+      authors: [...new Set(authors)],
+      info_link: buildInfoLink(book.title, authors),
+      series_name: book.series_name && (seriesNames.get(book.series_name) ?? book.series_name),
+    };
+    const bundled = pairs.get(book);
+    return bundled ? mergeBook(bundled, imported, storedIds) : imported;
+  });
+  const pairedBooks = new Set(pairs.values());
+  return [...mergedBooks, ...bundledBooks.filter((book) => !pairedBooks.has(book))];
+}
+
+/** Pairs one to one: first by id, then by the closest title, then by the most ratings. */
+function pairBooks(
+  bundledBooks: readonly CatalogBook[],
+  importedBooks: readonly CatalogBook[],
+  storedIds: ReadonlySet<string>,
+): BookPairs {
+  const importedById = new Map(importedBooks.map((book) => [book.id, book]));
+  const index = new WorkIndex(importedBooks);
+  const candidates = bundledBooks.flatMap((bundled) => {
+    const sameBook = importedById.get(bundled.id);
+    if (sameBook) {
+      return [{ bundled, work: sameBook, distance: -1 }];
+    }
+    return index
+      .findMatches(bundled)
+      .filter(({ work }) => !(storedIds.has(bundled.id) && storedIds.has(work.id)))
+      .map((match) => ({ bundled, ...match }));
+  });
+  candidates.sort(
+    (left, right) =>
+      left.distance - right.distance ||
+      (right.work.ratings_count ?? 0) - (left.work.ratings_count ?? 0),
+  );
+
+  const pairs: BookPairs = new Map();
+  const pairedBooks = new Set<CatalogBook>();
+  for (const { bundled, work } of candidates) {
+    if (!pairs.has(work) && !pairedBooks.has(bundled)) {
+      pairs.set(work, bundled);
+      pairedBooks.add(bundled);
+    }
+  }
+  return pairs;
+}
+
+/** Maps author keys to the bundled spelling, since taste weights are keyed by the exact name. */
+function mapAuthorNames(
+  bundledBooks: readonly CatalogBook[],
+  pairs: BookPairs,
+): Map<string, string> {
+  const names = new Map<string, string>();
+  for (const [imported, bundled] of pairs) {
+    for (const name of imported.authors) {
+      const bundledName = bundled.authors.find((other) => isSameAuthor(name, other));
+      names.set(getAuthorKey(name), bundledName ?? names.get(getAuthorKey(name)) ?? name);
+    }
+  }
+  for (const name of bundledBooks.flatMap((book) => book.authors)) {
+    names.set(getAuthorKey(name), name);
+  }
+  return names;
+}
+
+/** Maps imported series names to the bundled ones, through the volumes that both sources have. */
+function mapSeriesNames(pairs: BookPairs): Map<string, string> {
+  const names = new Map<string, string>();
+  for (const [imported, bundled] of pairs) {
+    if (imported.series_name && bundled.series_name) {
+      names.set(imported.series_name, bundled.series_name);
+    }
+  }
+  return names;
+}
+
+function mergeBook(
+  bundled: CatalogBook,
+  imported: CatalogBook,
+  storedIds: ReadonlySet<string>,
+): CatalogBook {
+  const series = bundled.series_name ? bundled : imported;
+  const titles = [...bundled.alternative_titles, imported.title, ...imported.alternative_titles];
+  const titlesByKey = new Map(titles.map((title) => [getTitleKey(title), title]));
+  titlesByKey.delete(getTitleKey(bundled.title));
+  return {
+    ...bundled,
+    id: storedIds.has(imported.id) ? imported.id : bundled.id,
+    alternative_titles: [...titlesByKey.values()],
+    page_count: bundled.page_count ?? imported.page_count,
+    published_year: bundled.published_year ?? imported.published_year,
+    isbn13: bundled.isbn13 ?? imported.isbn13,
+    series_name: series.series_name,
+    series_index: series.series_index,
+    avg_rating: imported.avg_rating,
+    ratings_count: imported.ratings_count,
+    is_rating_approximate: false,
+    is_box_set: imported.is_box_set,
+    goodreads_id: imported.goodreads_id,
+  };
+}
