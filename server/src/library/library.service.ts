@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 
 import { createBookNotFoundError } from '../books/book-errors.js';
 import { ProfileLock } from '../database/profile-lock.js';
+import { SlotsService } from '../recommendations/slots.service.js';
 import { TasteService } from '../taste/taste.service.js';
 import { applyWrite, type LibraryWrite } from './apply-write.js';
 import type { BookRecords, ListName } from './book-records.js';
@@ -15,6 +16,7 @@ export class LibraryService {
     private readonly profileLock: ProfileLock,
     private readonly library: LibraryRepository,
     private readonly taste: TasteService,
+    private readonly slots: SlotsService,
   ) {}
 
   async listPage<List extends ListName>(
@@ -39,6 +41,7 @@ export class LibraryService {
 
       await this.library.saveBookState(userId, book.id, previous, next);
       await this.taste.applyRecordChange(profile, book, previous.records, next.records);
+      await this.slots.applyRecordChange(userId, book.id, previous.records, next.records);
       return next.records;
     });
   }

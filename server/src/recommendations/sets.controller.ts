@@ -1,18 +1,11 @@
-import {
-  Controller,
-  Get,
-  HttpStatus,
-  NotImplementedException,
-  Param,
-  Post,
-  Query,
-} from '@nestjs/common';
+import { Controller, Get, HttpStatus, Param, Post, Query } from '@nestjs/common';
 import { ApiHeader } from '@nestjs/swagger';
 
 import { UserId } from '../auth/session.decorator.js';
 import { type CategoryQuery, categoryQuerySchema } from '../http/common.schemas.js';
 import { LocalDate } from '../http/local-date.decorator.js';
 import { RespondsWith } from '../http/responds-with.decorator.js';
+import { IdempotencyKey } from './idempotency-key.decorator.js';
 import {
   type ActiveSet,
   activeSetSchema,
@@ -21,9 +14,16 @@ import {
   type SlotParams,
   slotParamsSchema,
 } from './sets.schemas.js';
+import { SetsService } from './sets.service.js';
+import { SlotsService } from './slots.service.js';
 
 @Controller('sets')
 export class SetsController {
+  constructor(
+    private readonly sets: SetsService,
+    private readonly slots: SlotsService,
+  ) {}
+
   @Get('active')
   @RespondsWith(activeSetSchema)
   getActiveSet(
@@ -31,7 +31,7 @@ export class SetsController {
     @Query({ schema: categoryQuerySchema }) query: CategoryQuery,
     @LocalDate() localDate: string,
   ): Promise<ActiveSet> {
-    throw new NotImplementedException();
+    return this.sets.getActiveSet({ userId, category: query.category, localDate });
   }
 
   @Post()
@@ -41,8 +41,9 @@ export class SetsController {
     @UserId() userId: string,
     @Query({ schema: categoryQuerySchema }) query: CategoryQuery,
     @LocalDate() localDate: string,
+    @IdempotencyKey() idempotencyKey: string | undefined,
   ): Promise<RecommendationSet> {
-    throw new NotImplementedException();
+    return this.sets.createSet({ userId, category: query.category, localDate, idempotencyKey });
   }
 
   @Post(':id/slots/:slot/replace')
@@ -51,6 +52,6 @@ export class SetsController {
     @UserId() userId: string,
     @Param({ schema: slotParamsSchema }) params: SlotParams,
   ): Promise<RecommendationSet> {
-    throw new NotImplementedException();
+    return this.slots.replaceSlot(userId, params.id, params.slot);
   }
 }

@@ -1,4 +1,4 @@
-import { Controller, Get, NotImplementedException, Param } from '@nestjs/common';
+import { Controller, Get, Param } from '@nestjs/common';
 
 import { Public } from '../auth/public.decorator.js';
 import { UserId } from '../auth/session.decorator.js';
@@ -9,9 +9,12 @@ import {
   bookParamsSchema,
 } from '../books/books.schemas.js';
 import { RespondsWith } from '../http/responds-with.decorator.js';
+import { SimilarBooksService } from './similar-books.service.js';
 
 @Controller('books')
 export class SimilarBooksController {
+  constructor(private readonly similarBooks: SimilarBooksService) {}
+
   @Get(':id/similar')
   @Public()
   @RespondsWith(bookListSchema)
@@ -19,6 +22,6 @@ export class SimilarBooksController {
     @UserId() userId: string | undefined,
     @Param({ schema: bookParamsSchema }) params: BookParams,
   ): Promise<BookList> {
-    throw new NotImplementedException();
+    return this.similarBooks.listSimilarBooks(userId, params.id);
   }
 }

@@ -1,0 +1,57 @@
+import { Injectable } from '@nestjs/common';
+
+import type { Book } from '../books/books.schemas.js';
+import type { Category } from '../books/category.js';
+import { TasteRepository } from '../taste/taste.repository.js';
+import { CatalogIndexService } from './catalog-index/catalog-index.service.js';
+import { ReaderRepository } from './reader.repository.js';
+import { RecommendedBooksRepository } from './recommended-books.repository.js';
+import { pickBooks, type SlotPick } from './selection/pick-books.js';
+import { buildReader, findBooks } from './selection/reader.js';
+import { SetsRepository } from './sets.repository.js';
+import type { Slot } from './slot.js';
+
+const RECENT_SET_COUNT = 5;
+
+interface Picks {
+  items: (SlotPick & { book: Book })[];
+  historyEntryCount: number;
+}
+
+/** Gathers the inputs of `pickBooks`, and the full records of the books that it picks. */
+@Injectable()
+export class PicksService {
+  constructor(
+    private readonly catalogIndex: CatalogIndexService,
+    private readonly readers: ReaderRepository,
+    private readonly taste: TasteRepository,
+    private readonly sets: SetsRepository,
+    private readonly books: RecommendedBooksRepository,
+  ) {}
+
+  async pickItems(
+    userId: string,
+    category: Category,
+    slots: readonly Slot[],
+    keptBookIds: readonly string[] = [],
+  ): Promise<Picks> {
+    const catalog = await this.catalogIndex.getIndex();
+    const reader = buildReader(catalog, await this.readers.listRecordGroups(userId));
+    const shownBookIds = await this.sets.listShownBookIds(userId, category, RECENT_SET_COUNT);
+    const picks = pickBooks({
+      catalog,
+      reader,
+      vectors: await this.taste.findVectors(userId),
+      category,
+      slots,
+      shownBooks: findBooks(catalog, shownBookIds),
+      keptBooks: findBooks(catalog, keptBookIds),
+    });
+
+    const books = await this.books.listBooks(picks.map((pick) => ({ id: pick.book_id })));
+    const items = picks.flatMap((pick) =>
+      books.filter((book) => book.id === pick.book_id).map((book) => ({ ...pick, book })),
+    );
+    return { items, historyEntryCount: reader.historyEntryCount };
+  }
+}

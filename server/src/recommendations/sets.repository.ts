@@ -1,0 +1,126 @@
+import { randomUUID } from 'node:crypto';
+
+import { Injectable } from '@nestjs/common';
+import { and, desc, eq, inArray, not, type SQL } from 'drizzle-orm';
+
+import type { Category } from '../books/category.js';
+import { Database } from '../database/database.js';
+import { type BookRow, books } from '../database/tables/books.js';
+import { dismissals } from '../database/tables/library.js';
+import {
+  type ItemRow,
+  recommendationItems as items,
+  recommendationSets as sets,
+  type SetRow,
+} from '../database/tables/recommendations.js';
+import type { SlotPick } from './selection/pick-books.js';
+import type { Slot } from './slot.js';
+
+export type SetWithItems = SetRow & { items: (ItemRow & { book: BookRow })[] };
+
+@Injectable()
+export class SetsRepository {
+  constructor(private readonly database: Database) {}
+
+  findById(userId: string, setId: string): Promise<SetWithItems | undefined> {
+    return this.findSet(and(eq(sets.user_id, userId), eq(sets.id, setId)));
+  }
+
+  findActive(userId: string, category: Category): Promise<SetWithItems | undefined> {
+    return this.findSet(and(matchSets(userId, category), eq(sets.status, 'active')));
+  }
+
+  findByIdempotencyKey(
+    userId: string,
+    category: Category,
+    key: string,
+  ): Promise<SetWithItems | undefined> {
+    return this.findSet(and(matchSets(userId, category), eq(sets.idempotency_key, key)));
+  }
+
+  /** Finds the item, current or replaced, that shows `bookId` in one of the reader's active sets. */
+  async findActiveItem(userId: string, bookId: string): Promise<ItemRow | undefined> {
+    const [row] = await this.database.client
+      .select({ item: items })
+      .from(sets)
+      .innerJoin(items, eq(items.set_id, sets.id))
+      .where(and(eq(sets.user_id, userId), eq(sets.status, 'active'), eq(items.book_id, bookId)));
+    return row?.item;
+  }
+
+  /** Returns the books of the last `setCount` sets, replaced ones included. */
+  async listShownBookIds(userId: string, category: Category, setCount: number): Promise<string[]> {
+    const recentSetIds = this.database.client
+      .select({ id: sets.id })
+      .from(sets)
+      .where(matchSets(userId, category))
+      .orderBy(desc(sets.sequence_number))
+      .limit(setCount);
+    const rows = await this.database.client
+      .select({ book_id: items.book_id })
+      .from(items)
+      .where(inArray(items.set_id, recentSetIds));
+    return rows.map((row) => row.book_id);
+  }
+
+  async isDismissed(userId: string, bookId: string): Promise<boolean> {
+    const isMatch = and(eq(dismissals.user_id, userId), eq(dismissals.book_id, bookId));
+    return (await this.database.client.$count(dismissals, isMatch)) > 0;
+  }
+
+  /** Supersedes the active set of `category` with a new, empty one. */
+  async createSet(
+    userId: string,
+    category: Category,
+    idempotencyKey: string | undefined,
+  ): Promise<Pick<SetRow, 'id' | 'category' | 'created_at'>> {
+    await this.database.client
+      .update(sets)
+      .set({ status: 'superseded' })
+      .where(and(matchSets(userId, category), eq(sets.status, 'active')));
+    const set = { id: randomUUID(), category, created_at: new Date() };
+    await this.database.client
+      .insert(sets)
+      .values({ ...set, user_id: userId, idempotency_key: idempotencyKey });
+    return set;
+  }
+
+  async insertItems(setId: string, picks: readonly SlotPick[]): Promise<void> {
+    if (picks.length > 0) {
+      await this.database.client
+        .insert(items)
+        .values(picks.map((pick) => ({ ...pick, set_id: setId })));
+    }
+  }
+
+  async clearSlot(setId: string, slot: Slot): Promise<void> {
+    await this.database.client
+      .update(items)
+      .set({ is_replaced: true })
+      .where(and(eq(items.set_id, setId), eq(items.slot, slot), not(items.is_replaced)));
+  }
+
+  async restoreItem(item: ItemRow): Promise<void> {
+    await this.clearSlot(item.set_id, item.slot);
+    await this.database.client
+      .update(items)
+      .set({ is_replaced: false })
+      .where(eq(items.id, item.id));
+  }
+
+  private async findSet(condition: SQL | undefined): Promise<SetWithItems | undefined> {
+    const rows = await this.database.client
+      .select({ set: sets, item: items, book: books })
+      .from(sets)
+      .leftJoin(items, and(eq(items.set_id, sets.id), not(items.is_replaced)))
+      .leftJoin(books, eq(books.id, items.book_id))
+      .where(condition)
+      .orderBy(items.slot);
+    const setItems = rows.flatMap(({ item, book }) => (item && book ? { ...item, book } : []));
+    return rows[0] && { ...rows[0].set, items: setItems };
+  }
+}
+
+function matchSets(userId: string, category: Category): SQL | undefined {
+  return and(eq(sets.user_id, userId), eq(sets.category, category));
+}
