@@ -39,6 +39,7 @@ export function BookRow({
   const styles = useStyles();
   const authors = book.authors.join(', ');
   // Only gesture-handler's Pressable cancels its press when the swipe gesture activates.
+  // It does not translate `aria-*` props, hence the `accessibility*` spellings below.
   const RowPressable = onRemove ? GesturePressable : Pressable;
   const removeActionProps: AccessibilityProps | undefined = onRemove && {
     accessibilityActions: REMOVE_ACTIONS,
@@ -57,8 +58,8 @@ export function BookRow({
   const row = (
     <View style={styles.row}>
       <RowPressable
-        role="button"
-        aria-label={accessibilityLabel}
+        accessibilityRole="button"
+        accessibilityLabel={accessibilityLabel}
         onPress={() => onPress()}
         style={({ pressed }) => [styles.content, pressed && styles.pressed]}
         {...removeActionProps}

@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -39,6 +39,8 @@ export function NavigationBar({
   const progress = useTimedValue(isCollapsed ? 1 : 0);
   const backgroundStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   const titleStyle = useAnimatedStyle(() => ({ opacity: isOverlay ? progress.get() : 1 }));
+  // A spacer mirrors this width to centre the title, and shrinks first when the title is long.
+  const [trailingWidth, setTrailingWidth] = useState<number>(sizes.touchTarget);
   const backIcon = Platform.OS === 'android' ? ArrowLeft : ChevronLeft;
 
   return (
@@ -48,11 +50,13 @@ export function NavigationBar({
         {onBack && <IconButton icon={backIcon} accessibilityLabel="Back" onPress={onBack} />}
         {leading}
       </View>
+      <View style={[styles.spacer, { width: trailingWidth - sizes.touchTarget }]} />
       <Animated.View style={[styles.title, titleStyle]}>
         {title && (!isOverlay || isCollapsed) && (
           <Text
             role="heading"
             variant="heading"
+            align="center"
             numberOfLines={1}
             maxFontSizeMultiplier={fontScaleLimits.compact}
           >
@@ -60,7 +64,12 @@ export function NavigationBar({
           </Text>
         )}
       </Animated.View>
-      <View style={[styles.side, styles.trailing]}>{trailing}</View>
+      <View
+        onLayout={(event) => setTrailingWidth(event.nativeEvent.layout.width)}
+        style={[styles.side, styles.trailing]}
+      >
+        {trailing}
+      </View>
     </View>
   );
 }
@@ -70,7 +79,6 @@ const useStyles = createStyles(({ colors }) => ({
     zIndex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
     paddingHorizontal: spacing.screen,
     pointerEvents: 'box-none',
   },
@@ -82,8 +90,6 @@ const useStyles = createStyles(({ colors }) => ({
     pointerEvents: 'none',
   },
   side: {
-    flexGrow: 1,
-    flexBasis: 0,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
@@ -91,5 +97,6 @@ const useStyles = createStyles(({ colors }) => ({
     minHeight: NAVIGATION_BAR_HEIGHT,
   },
   trailing: { justifyContent: 'flex-end' },
-  title: { maxWidth: '52%' },
+  spacer: { flexShrink: 1000 },
+  title: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
 }));

@@ -1,5 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
@@ -37,25 +38,26 @@ export function SwipeToRemove({
 
   function renderRemoveButton(): ReactElement {
     return (
-      <Pressable
-        role="button"
-        aria-label={accessibilityLabel}
-        aria-hidden={openItemId !== itemId}
-        onPress={() => {
-          swipeableRef.current?.close();
-          onRemove();
-        }}
-        style={({ pressed }) => [styles.button, pressed && styles.pressed]}
-      >
-        <Trash size={sizes.icon} color={colors.onAccent} />
-        <Text
-          variant="smallMedium"
-          color="onAccent"
-          maxFontSizeMultiplier={fontScaleLimits.compact}
+      <View aria-hidden={openItemId !== itemId}>
+        <Pressable
+          accessibilityRole="button"
+          accessibilityLabel={accessibilityLabel}
+          onPress={() => {
+            swipeableRef.current?.close();
+            onRemove();
+          }}
+          style={({ pressed }) => [styles.button, pressed && styles.pressed]}
         >
-          Remove
-        </Text>
-      </Pressable>
+          <Trash size={sizes.icon} color={colors.onAccent} />
+          <Text
+            variant="smallMedium"
+            color="onAccent"
+            maxFontSizeMultiplier={fontScaleLimits.compact}
+          >
+            Remove
+          </Text>
+        </Pressable>
+      </View>
     );
   }
 
@@ -74,6 +76,7 @@ export function SwipeToRemove({
 
 const useStyles = createStyles(({ colors }) => ({
   button: {
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,

@@ -29,6 +29,7 @@ const CENTERED_PATTERNS: ReadonlySet<CoverPatternName> = new Set([
   'harlequin',
   'keyhole',
   'lancets',
+  'maze',
   'planet',
   'sprig',
   'sunburst',

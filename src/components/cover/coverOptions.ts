@@ -174,9 +174,17 @@ const SUBJECT_OPTIONS: readonly (CoverOptions & { subject: RegExp })[] = [
     ],
   },
   {
-    subject: /histor|war |ancient|politic|biography/i,
+    subject: /ancient|politics|world history|philosophy$/i,
+    patterns: ['columns', 'compass', 'maze', 'arches', 'stairs', 'triangles', 'doorway'],
+    palettes: [
+      'parchment', 'oxblood', 'midnight', 'olive', 'espresso', 'slate', 'ivory', 'forest',
+      'vermilion', 'mustard', 'charcoal', 'sage', 'lagoon', 'blush',
+    ],
+  },
+  {
+    subject: /histor|war |politic|biography/i,
     patterns: [
-      'columns', 'sunburst', 'compass', 'chevrons', 'lancets', 'arches', 'triangles', 'harlequin',
+      'sprig', 'waves', 'compass', 'chevrons', 'lancets', 'arches', 'triangles', 'harlequin',
       'sunset', 'stairs', 'hills',
     ],
     palettes: [
@@ -196,7 +204,7 @@ const SUBJECT_OPTIONS: readonly (CoverOptions & { subject: RegExp })[] = [
     ],
   },
   {
-    subject: /science|mathematics|technology|psychology|philosophy$|medicine/i,
+    subject: /science|mathematics|technology|psychology|medicine/i,
     patterns: [
       'orbits', 'dots', 'overlap', 'maze', 'ridgelines', 'eye', 'triangles', 'quadrants', 'stripes',
       'stairs',

@@ -2,8 +2,8 @@ import { measureText, type CoverFont } from './fontMetrics';
 
 const SHRINK_FACTOR = 0.96;
 
-// Chinese and Japanese lines may break between characters, but not before closing punctuation.
-const CJK = '\\u3040-\\u30ff\\u3400-\\u9fff';
+// Lines may break between Han or hiragana characters, but not before closing punctuation.
+const CJK = '\\u3040-\\u309f\\u3400-\\u9fff';
 const TOKEN_PATTERN = new RegExp(`(?:[${CJK}][、。，：！？ー」』）]*|[^ ${CJK}]+) ?`, 'g');
 
 export interface TextBox {

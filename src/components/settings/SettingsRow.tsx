@@ -49,12 +49,12 @@ export function SettingsRow({
           <Text
             variant="bodyMedium"
             color={isDestructive ? 'errorText' : 'text'}
-            style={styles.shrink}
+            style={styles.wrappingText}
           >
             {label}
           </Text>
           {value && (
-            <Text color="textSecondary" style={styles.shrink}>
+            <Text color="textSecondary" style={styles.wrappingText}>
               {value}
             </Text>
           )}
@@ -112,6 +112,6 @@ const useStyles = createStyles(({ colors }) => ({
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
-  shrink: { flexShrink: 1 },
+  wrappingText: { maxWidth: '100%' },
   control: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
 }));

@@ -140,7 +140,6 @@ export function drawCrescent(random: Random): Layer[] {
     strokeShapes('base', 1, drawCircle(center, 31)),
     fillShapes(
       'highlight',
-      drawSparkle(shadowCenter, 8),
       ...[48, 125, 235, 305].map((starAngle) =>
         drawSparkle(
           getPolarPoint(center, 41, starAngle + random.nextFloat(-6, 6)),

@@ -141,7 +141,7 @@ export function drawFlower(random: Random): Layer[] {
 export function drawOverlap(random: Random): Layer[] {
   const center: Point = [CENTER_X, 111];
   const [radius, offset] = [25, 14];
-  const angle = random.pickItem([60, 90, 120]);
+  const angle = random.pickItem([30, 50, 130, 150]);
   const halfChord = Math.sqrt(radius ** 2 - offset ** 2);
   return [
     fillShapes('base', drawCircle(getPolarPoint(center, -offset, angle), radius)),
@@ -206,16 +206,18 @@ export function drawTowers(random: Random): Layer[] {
 
 export function drawStairs(random: Random): Layer[] {
   const stepCount = random.pickItem([5, 6, 7]);
+  const side = random.pickItem([-1, 1]);
   const [run, rise] = [100 / stepCount, 56 / stepCount];
 
   function drawFlight(drop: number): string {
     return repeatShape(stepCount, (index) =>
-      drawRectangle([index * run, CANVAS_HEIGHT - (index + 1) * rise + drop], 100, rise + 1),
+      drawRectangle([side * index * run, CANVAS_HEIGHT - (index + 1) * rise + drop], 100, rise + 1),
     );
   }
 
+  const moonCenter: Point = [CENTER_X - side * random.nextFloat(12, 24), 98];
   return [
-    fillShapes('highlight', drawCircle([random.nextFloat(26, 40), 98], random.nextFloat(9, 13))),
+    fillShapes('highlight', drawCircle(moonCenter, random.nextFloat(9, 13))),
     fillShapes('accent', drawFlight(0)),
     fillShapes('base', drawFlight(rise * 2)),
   ];

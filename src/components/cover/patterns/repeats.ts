@@ -152,14 +152,13 @@ export function drawDots(random: Random): Layer[] {
 }
 
 export function drawBars(random: Random): Layer[] {
-  const tops = [0, 1, 2, 3, 4].map((index): Point => [
-    CENTER_X + (index - 2) * 16.5,
-    130 - index * 10.5 + random.nextFloat(-5, 5),
-  ]);
+  const bars = [0, 1, 2, 3, 4].map((index) =>
+    drawRectangle([12 + index * 16.3, 137 - index * 10 + random.nextFloat(-4, 3)], 13.8, 70),
+  );
   return [
-    fillShapes('base', ...tops.slice(0, 3).map((top) => drawArch(top, 6.8))),
-    fillShapes('accent', ...tops.slice(3).map((top) => drawArch(top, 6.8))),
-    fillShapes('highlight', ...tops.map((top) => drawCircle(top, 3.2))),
+    fillShapes('base', ...bars.slice(0, 3)),
+    fillShapes('accent', ...bars.slice(3)),
+    fillShapes('highlight', drawCircle([84, 84], 6.9)),
   ];
 }
 
@@ -223,27 +222,22 @@ export function drawStripes(random: Random): Layer[] {
 }
 
 export function drawLancets(random: Random): Layer[] {
-  const sideTop = random.nextFloat(92, 102);
-  const tips: Point[] = [
-    [24.5, sideTop],
-    [CENTER_X, 78],
-    [78.5, sideTop],
-  ];
-
-  function drawLancet([x, y]: Point): string {
-    const leftSide = drawLine([x - 11, 140], [x - 11, y + 19]);
-    return `${leftSide}${drawArcTo([x, y], 22)}${drawArcTo([x + 11, y + 19], 22)}V140Z`;
+  function drawWindow([x, y]: Point, halfWidth: number): string {
+    const springY = y + halfWidth * Math.sqrt(3);
+    const leftSide = drawLine([x - halfWidth, CANVAS_HEIGHT], [x - halfWidth, springY]);
+    const radius = halfWidth * 2;
+    return `${leftSide}${drawArcTo([x, y], radius)}${drawArcTo([x + halfWidth, springY], radius)}V${CANVAS_HEIGHT}Z`;
   }
 
-  const litIndex = random.pickItem([0, 1, 1, 2]);
+  const [left, right] = [drawWindow([39.5, 108], 10), drawWindow([63.5, 108], 10)];
   return [
-    fillShapes('base', ...tips.map(drawLancet)),
-    fillShapes('accent', ...tips.slice(litIndex, litIndex + 1).map(drawLancet)),
+    strokeShapes('base', 1.2, drawWindow([CENTER_X, 74], 32)),
+    fillShapes('base', drawWindow([CENTER_X, 79], 27.5)),
+    fillShapes('accent', left, right),
     fillShapes(
-      'background',
-      ...tips.map(([x, y]) => drawRectangle([x - 0.6, y + 18], 1.2, 60)),
-      drawRectangle([0, 124], CANVAS_WIDTH, 1.2),
+      'base',
+      repeatShape(3, (row) => drawRectangle([28, 125 + row * 8.5], 47, 1)),
     ),
-    fillShapes('highlight', ...tips.map(([x, y]) => drawCircle([x, y + 16], 4))),
+    fillShapes('highlight', drawCircle([CENTER_X, 101], random.nextFloat(6, 8))),
   ];
 }
