@@ -103,7 +103,7 @@ function mergeBook(
   imported: CatalogBook,
   storedIds: ReadonlySet<string>,
 ): CatalogBook {
-  const series = bundled.series_name ? bundled : imported;
+  const series = bundled.series_name || imported.is_box_set ? bundled : imported;
   const titles = [...bundled.alternative_titles, imported.title, ...imported.alternative_titles];
   const titlesByKey = new Map(titles.map((title) => [getTitleKey(title), title]));
   titlesByKey.delete(getTitleKey(bundled.title));
@@ -119,7 +119,6 @@ function mergeBook(
     avg_rating: imported.avg_rating,
     ratings_count: imported.ratings_count,
     is_rating_approximate: false,
-    is_box_set: imported.is_box_set,
     goodreads_id: imported.goodreads_id,
   };
 }
