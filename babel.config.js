@@ -2,10 +2,15 @@ module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [
     ['module-resolver', { cwd: 'packagejson', alias: { '@': './src' } }],
-    './scripts/inlineApiUrlPlugin.js',
     // zod uses `export * as`, which the React Native preset does not transform.
     '@babel/plugin-transform-export-namespace-from',
     // The worklets plugin must be last.
     'react-native-worklets/plugin',
+  ],
+  overrides: [
+    {
+      test: (filename) => filename === require.resolve('./index.js'),
+      plugins: ['./scripts/inlineApiUrlPlugin.js'],
+    },
   ],
 };

@@ -49,6 +49,7 @@ export default defineConfig(
     'android/',
     'ios/',
     'vendor/',
+    'build/',
     'coverage/',
     '**/dist/',
     'playwright-report/',

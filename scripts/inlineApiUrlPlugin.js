@@ -14,12 +14,11 @@ function parseApiUrl(value = '') {
  * @returns {import('@babel/core').PluginObj}
  */
 module.exports = function inlineApiUrlPlugin({ types }) {
-  const { TERCET_API_URL } = process.env;
   return {
     visitor: {
       MemberExpression(path) {
         if (path.matchesPattern('process.env.TERCET_API_URL')) {
-          path.replaceWith(types.stringLiteral(parseApiUrl(TERCET_API_URL)));
+          path.replaceWith(types.stringLiteral(parseApiUrl(process.env.TERCET_API_URL)));
         }
       },
     },

@@ -1,14 +1,14 @@
 import type { CSSProperties, ReactElement } from 'react';
 
 import type { DatePickerProps } from '@/platform/services';
+import { useTheme } from '@/theme/ThemeProvider';
 
 const INPUT_STYLE: CSSProperties = {
   height: 52,
   padding: '0 16px',
-  border: '1px solid GrayText',
+  border: '1px solid',
   borderRadius: 12,
   font: '15px Geist-Regular',
-  colorScheme: 'light dark',
 };
 
 export function BrowserDatePicker({
@@ -17,6 +17,8 @@ export function BrowserDatePicker({
   accessibilityLabel,
   onChange,
 }: DatePickerProps): ReactElement {
+  const { scheme, colors } = useTheme();
+
   return (
     <input
       type="date"
@@ -25,7 +27,13 @@ export function BrowserDatePicker({
       min="1900-01-01"
       max={maximumDate}
       required
-      style={INPUT_STYLE}
+      style={{
+        ...INPUT_STYLE,
+        colorScheme: scheme,
+        color: colors.text,
+        background: colors.field,
+        borderColor: colors.border,
+      }}
       onChange={({ target }) => {
         if (target.validity.valid) {
           onChange(target.value);

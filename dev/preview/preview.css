@@ -30,3 +30,11 @@ textarea {
 * {
   scrollbar-width: none;
 }
+
+@media (min-width: 500px) {
+  #root {
+    width: 390px;
+    max-height: 844px;
+    border-radius: 20px;
+  }
+}

@@ -28,7 +28,11 @@ export default defineConfig(({ mode }) => {
         transform: { define },
       },
     },
-    build: { chunkSizeWarningLimit: 4000, reportCompressedSize: false },
+    build: {
+      chunkSizeWarningLimit: 4000,
+      reportCompressedSize: false,
+      rolldownOptions: { checks: { moduleLevelDirective: false, bundlerTimings: false } },
+    },
     server: {
       port: Number(process.env.PREVIEW_PORT ?? 5173),
       strictPort: true,

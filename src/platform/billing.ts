@@ -29,7 +29,7 @@ export interface Billing {
   restore(): Promise<Purchase[]>;
   /** Current and unfinished purchases. Never prompts. */
   getPurchases(): Promise<Purchase[]>;
-  /** Call once the server has verified `purchase`; until then the store delivers it again. */
+  /** Call once the server has checked `purchase`; until then the store delivers it again. */
   finishPurchase(purchase: Purchase): Promise<void>;
   /** Reports purchases that complete outside `buy`. Returns the unsubscribe function. */
   addPurchaseListener(listener: (purchase: Purchase) => void): () => void;

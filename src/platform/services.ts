@@ -47,7 +47,7 @@ export interface PlatformServices {
   hideSplashScreen: () => Promise<void>;
   /** Applies the reader's override to native views, such as the keyboard and the date picker. */
   setNativeAppearance?: (appearance: Appearance) => void;
-  /** Applied over the root stack's options for full screens. */
+  /** Applied over the root stack's options for full screens, which need an opaque `contentStyle`. */
   stackScreenOptions?: NativeStackNavigationOptions;
   /** Applied over the root stack's options for form sheets. */
   sheetScreenOptions?: NativeStackNavigationOptions;
