@@ -4,6 +4,7 @@ import { parseServerConfig } from '../src/config/server-config.js';
 import { createApp } from '../src/create-app.js';
 import { Database } from '../src/database/database.js';
 import { migrateDatabase } from '../src/database/migrate-database.js';
+import { fakeReceiptVerifier } from './fake-receipt-verifier.js';
 import { serveMailInbox } from './mail-inbox.js';
 import { createDatabase, getDevelopmentDatabaseUrl, runAdminQuery } from './postgres-admin.js';
 import { startSmtpReceiver } from './smtp-receiver.js';
@@ -44,7 +45,7 @@ async function startDevelopmentServer(): Promise<void> {
     DATABASE_URL: databaseUrl,
     SMTP_URL: smtpReceiver.url,
   });
-  const app = await createApp({ config });
+  const app = await createApp({ config, receiptVerifiers: { app_store: fakeReceiptVerifier } });
   serveMailInbox(app, smtpReceiver.messages);
   await seedCatalog(app.get(Database));
   await seedTestAccounts(app);

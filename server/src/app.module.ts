@@ -9,6 +9,7 @@ import { ConfigModule } from './config/config.module.js';
 import type { ServerConfig } from './config/server-config.js';
 import { DatabaseModule } from './database/database.module.js';
 import { EntitlementsModule } from './entitlements/entitlements.module.js';
+import type { ReceiptVerifiers } from './entitlements/receipt-verifier.js';
 import { EventsModule } from './events/events.module.js';
 import { ExportsModule } from './exports/exports.module.js';
 import { HealthModule } from './health/health.module.js';
@@ -22,6 +23,7 @@ import { TasteModule } from './taste/taste.module.js';
 /** What an entry point hands to the server. */
 export interface AppOptions {
   config: ServerConfig;
+  receiptVerifiers?: ReceiptVerifiers;
 }
 
 @Module({
@@ -32,7 +34,7 @@ export interface AppOptions {
   ],
 })
 export class AppModule {
-  static register({ config }: AppOptions): DynamicModule {
+  static register({ config, receiptVerifiers = {} }: AppOptions): DynamicModule {
     return {
       module: AppModule,
       imports: [
@@ -42,7 +44,7 @@ export class AppModule {
         AuthModule,
         BooksModule,
         BurstModule,
-        EntitlementsModule,
+        EntitlementsModule.register(receiptVerifiers),
         EventsModule,
         ExportsModule,
         HealthModule,

@@ -1,6 +1,21 @@
-import { Module } from '@nestjs/common';
+import { type DynamicModule, Module } from '@nestjs/common';
 
+import { AuthModule } from '../auth/auth.module.js';
 import { EntitlementsController } from './entitlements.controller.js';
+import { EntitlementsService } from './entitlements.service.js';
+import { PurchasesRepository } from './purchases.repository.js';
+import { RECEIPT_VERIFIERS, type ReceiptVerifiers } from './receipt-verifier.js';
 
-@Module({ controllers: [EntitlementsController] })
-export class EntitlementsModule {}
+@Module({
+  imports: [AuthModule],
+  controllers: [EntitlementsController],
+  providers: [EntitlementsService, PurchasesRepository],
+})
+export class EntitlementsModule {
+  static register(verifiers: ReceiptVerifiers): DynamicModule {
+    return {
+      module: EntitlementsModule,
+      providers: [{ provide: RECEIPT_VERIFIERS, useValue: verifiers }],
+    };
+  }
+}

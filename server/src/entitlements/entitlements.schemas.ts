@@ -9,3 +9,6 @@ export const receiptSchema = z
   })
   .meta({ id: 'Receipt' });
 export type Receipt = z.infer<typeof receiptSchema>;
+
+/** The account id inside a receipt. A value that is no UUID names no profile. */
+export const buyerIdSchema = z.guid().optional().catch(undefined);

@@ -1,6 +1,8 @@
 import { Module } from '@nestjs/common';
 
 import { EventsController } from './events.controller.js';
+import { EventsRepository } from './events.repository.js';
+import { EventsService } from './events.service.js';
 
-@Module({ controllers: [EventsController] })
+@Module({ controllers: [EventsController], providers: [EventsService, EventsRepository] })
 export class EventsModule {}
