@@ -1,0 +1,17 @@
+import type { Category } from './generated/schema';
+
+export const queryKeys = {
+  profile: ['profile'],
+  library: ['library'],
+  taste: ['taste'],
+  product: ['product'],
+  activeSets: ['activeSet'],
+  activeSet: (category: Category) => ['activeSet', category] as const,
+  books: ['book'],
+  book: (bookId: string) => ['book', bookId] as const,
+  similarBookLists: ['similarBooks'],
+  similarBooks: (bookId: string) => ['similarBooks', bookId] as const,
+  searches: ['search'],
+  search: (query: string, by: string) => ['search', by, query] as const,
+  burst: (category: Category) => ['burst', category] as const,
+} as const;

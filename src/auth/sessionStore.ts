@@ -1,0 +1,116 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { z } from 'zod';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+import type { Profile, SignInResult } from '@/api/generated/schema';
+import type { Cleanup } from '@/lib/combineCleanups';
+
+import { pendingActionSchema, type PendingAction } from './pendingAction';
+
+const sessionSchema: z.ZodType<SignInResult> = z.object({
+  token: z.string().min(1),
+  profile: z.object({
+    id: z.string(),
+    email: z.string(),
+    created_at: z.string(),
+    is_premium: z.boolean(),
+    premium_expires_at: z.string().nullable(),
+    default_category: z.enum(['fiction', 'nonfiction']),
+    has_password: z.boolean(),
+    taste_reset_at: z.string().nullable(),
+  }),
+});
+
+const storedStateSchema = z.object({
+  session: sessionSchema.nullable().catch(null),
+  isGuest: z.boolean().catch(false),
+  pendingAction: pendingActionSchema.nullable().catch(null),
+});
+
+type StoredState = z.infer<typeof storedStateSchema>;
+
+interface SignIn {
+  method: 'link' | 'password';
+  /** The book of the guest's pending action. */
+  returnBookId: string | null;
+}
+
+interface SessionState extends StoredState {
+  /** The server ended the last session. */
+  hasExpired: boolean;
+  /** Set by a sign-in until the navigator has routed the reader. */
+  lastSignIn: SignIn | null;
+}
+
+const SIGNED_OUT_STATE: SessionState = {
+  session: null,
+  isGuest: false,
+  pendingAction: null,
+  hasExpired: false,
+  lastSignIn: null,
+};
+
+export const useSessionStore = create<SessionState>()(
+  persist(() => SIGNED_OUT_STATE, {
+    name: 'tercet.session',
+    storage: createJSONStorage<StoredState>(() => AsyncStorage),
+    skipHydration: true,
+    partialize: ({ session, isGuest, pendingAction }) => ({ session, isGuest, pendingAction }),
+    merge: (stored) => ({ ...SIGNED_OUT_STATE, ...storedStateSchema.safeParse(stored).data }),
+  }),
+);
+
+export function getSession(): SignInResult | null {
+  return useSessionStore.getState().session;
+}
+
+export function isSignedIn(): boolean {
+  return getSession() !== null;
+}
+
+export function useIsSignedIn(): boolean {
+  return useSessionStore((state) => state.session !== null);
+}
+
+export function useProfile(): Profile | null {
+  return useSessionStore((state) => state.session?.profile ?? null);
+}
+
+/** Calls `listener` after each sign-in and sign-out. */
+export function subscribeToSessionChange(listener: () => void): Cleanup {
+  return useSessionStore.subscribe((state, previous) => {
+    if (state.session?.token !== previous.session?.token) listener();
+  });
+}
+
+export function startSession(session: SignInResult, method: SignIn['method']): void {
+  useSessionStore.setState(({ pendingAction }) => ({
+    session,
+    isGuest: false,
+    hasExpired: false,
+    lastSignIn: { method, returnBookId: pendingAction?.book.id ?? null },
+  }));
+}
+
+export function endSession({ hasExpired }: { hasExpired: boolean }): void {
+  useSessionStore.setState({ ...SIGNED_OUT_STATE, hasExpired });
+}
+
+export function updateProfile(changes: Partial<Profile>): void {
+  useSessionStore.setState(({ session }) => ({
+    session: session && { ...session, profile: { ...session.profile, ...changes } },
+  }));
+}
+
+export function clearLastSignIn(): void {
+  useSessionStore.setState({ lastSignIn: null });
+}
+
+export function continueAsGuest(): void {
+  useSessionStore.setState({ isGuest: true, pendingAction: null, hasExpired: false });
+}
+
+export function setPendingAction(pendingAction: PendingAction | null): void {
+  useSessionStore.setState({ pendingAction });
+}

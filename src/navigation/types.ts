@@ -1,0 +1,51 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { Category } from '@/api/generated/schema';
+import type { SearchField } from '@/api/hooks/useBookSearch';
+
+/* eslint-disable @typescript-eslint/consistent-type-definitions -- React Navigation requires type aliases. */
+export type LibraryTabParamList = {
+  Saved: undefined;
+  Read: undefined;
+  Dismissed: undefined;
+};
+
+export type TabParamList = {
+  Tonight: undefined;
+  Search: { query?: string; by?: SearchField } | undefined;
+  Library: NavigatorScreenParams<LibraryTabParamList> | undefined;
+  Settings: undefined;
+};
+
+export type RootStackParamList = {
+  Welcome: undefined;
+  VerifyLink: { token: string };
+  Password: undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Burst: { category?: Category } | undefined;
+  BookDetail: { bookId: string };
+  Paywall: undefined;
+  Import: undefined;
+  Taste: undefined;
+  TasteBooks: { category: Category; kind: 'subject' | 'author'; name: string };
+  MarkRead: { bookId: string };
+  AddBook: { title?: string; author?: string } | undefined;
+  ConfirmSignOut: undefined;
+  ConfirmClearTaste: undefined;
+  ConfirmDeleteAccount: undefined;
+};
+/* eslint-enable @typescript-eslint/consistent-type-definitions */
+
+export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- Types useNavigation everywhere.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends RootStackParamList {}
+  }
+}
