@@ -29,6 +29,12 @@ async function prepareDatabase(databaseUrl: string): Promise<void> {
     );
   }
   await migrateDatabase(databaseUrl);
+  const database = new Database(databaseUrl);
+  try {
+    await seedCatalog(database);
+  } finally {
+    await database.close();
+  }
 }
 
 async function startDevelopmentServer(): Promise<void> {
@@ -47,10 +53,9 @@ async function startDevelopmentServer(): Promise<void> {
   });
   const app = await createApp({ config, receiptVerifiers: { app_store: fakeReceiptVerifier } });
   serveMailInbox(app, smtpReceiver.messages);
-  await seedCatalog(app.get(Database));
   await seedTestAccounts(app);
   // The inbox has no authentication, so other machines get access only when HOST asks for it.
-  await app.listen(config.PORT, process.env.HOST ?? '127.0.0.1');
+  await app.listen(config.PORT, config.HOST ?? '127.0.0.1');
 
   console.log(`Inbox        ${await app.getUrl()}/dev/inbox
 SMTP         ${smtpReceiver.url}

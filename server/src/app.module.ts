@@ -17,6 +17,7 @@ import { ErrorFilter } from './http/error.filter.js';
 import { ValidationPipe } from './http/validation.pipe.js';
 import { ImportsModule } from './imports/imports.module.js';
 import { LibraryModule } from './library/library.module.js';
+import { PurgeModule } from './purge/purge.module.js';
 import { RecommendationsModule } from './recommendations/recommendations.module.js';
 import { TasteModule } from './taste/taste.module.js';
 
@@ -50,6 +51,7 @@ export class AppModule {
         HealthModule,
         ImportsModule,
         LibraryModule,
+        PurgeModule,
         RecommendationsModule,
         TasteModule,
       ],

@@ -3,6 +3,7 @@ import { Body, Controller, Delete, Get, HttpCode, HttpStatus, Patch, Put } from 
 import { CurrentSession, UserId } from '../auth/session.decorator.js';
 import type { Session } from '../auth/sessions.repository.js';
 import { RespondsWith } from '../http/responds-with.decorator.js';
+import { RateLimit } from '../rate-limits/rate-limit.decorator.js';
 import {
   type PasswordUpdate,
   passwordUpdateSchema,
@@ -39,6 +40,7 @@ export class AccountController {
   }
 
   @Put('password')
+  @RateLimit('auth')
   @HttpCode(HttpStatus.NO_CONTENT)
   setPassword(
     @CurrentSession() session: Session,

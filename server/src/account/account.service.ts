@@ -5,6 +5,7 @@ import { hashPassword, verifyPassword } from '../auth/passwords.js';
 import { type Session, SessionsRepository } from '../auth/sessions.repository.js';
 import { ProfileLock } from '../database/profile-lock.js';
 import { ApiError } from '../http/api-error.js';
+import { RateLimitsRepository } from '../rate-limits/rate-limits.repository.js';
 import type { PasswordUpdate, Profile, ProfileUpdate } from './account.schemas.js';
 import { ProfilesRepository } from './profiles.repository.js';
 import { toProfile } from './to-profile.js';
@@ -19,6 +20,7 @@ export class AccountService {
     private readonly profiles: ProfilesRepository,
     private readonly sessions: SessionsRepository,
     private readonly magicLinks: MagicLinksRepository,
+    private readonly rateLimits: RateLimitsRepository,
   ) {}
 
   async getProfile(userId: string): Promise<Profile> {
@@ -55,6 +57,8 @@ export class AccountService {
     return this.profileLock.runExclusively(userId, async (profile) => {
       await this.magicLinks.deleteByEmail(profile.email);
       await this.profiles.delete(profile.id);
+      // Last, because the reader's other requests wait for these rows until the commit.
+      await this.rateLimits.deleteBySubjects([profile.id, profile.email]);
     });
   }
 }

@@ -1,6 +1,7 @@
 import { Body, Controller, HttpCode, HttpStatus, Post } from '@nestjs/common';
 
 import { RespondsWith } from '../http/responds-with.decorator.js';
+import { RateLimit } from '../rate-limits/rate-limit.decorator.js';
 import {
   type Credentials,
   credentialsSchema,
@@ -26,6 +27,7 @@ export class AuthController {
 
   @Post('magic-link')
   @Public()
+  @RateLimit('auth')
   @HttpCode(HttpStatus.ACCEPTED)
   sendMagicLink(@Body({ schema: magicLinkRequestSchema }) body: MagicLinkRequest): Promise<void> {
     return this.auth.sendMagicLink(body.email);
@@ -33,6 +35,7 @@ export class AuthController {
 
   @Post('verify')
   @Public()
+  @RateLimit('auth')
   @RespondsWith(signInResultSchema)
   verifyMagicLink(
     @Body({ schema: linkVerificationSchema }) body: LinkVerification,
@@ -42,6 +45,7 @@ export class AuthController {
 
   @Post('password')
   @Public()
+  @RateLimit('auth')
   @RespondsWith(signInResultSchema)
   signInWithPassword(
     @Body({ schema: credentialsSchema }) body: Credentials,

@@ -3,6 +3,8 @@ import { APP_GUARD } from '@nestjs/core';
 
 import { ProfilesRepository } from '../account/profiles.repository.js';
 import { MailModule } from '../mail/mail.module.js';
+import { RateLimitGuard } from '../rate-limits/rate-limit.guard.js';
+import { RateLimitsModule } from '../rate-limits/rate-limits.module.js';
 import { AuthController } from './auth.controller.js';
 import { AuthGuard } from './auth.guard.js';
 import { AuthService } from './auth.service.js';
@@ -12,7 +14,7 @@ import { SessionsService } from './sessions.service.js';
 import { SignInPageController } from './sign-in-page.controller.js';
 
 @Module({
-  imports: [MailModule],
+  imports: [MailModule, RateLimitsModule],
   controllers: [AuthController, SignInPageController],
   providers: [
     AuthService,
@@ -20,7 +22,9 @@ import { SignInPageController } from './sign-in-page.controller.js';
     MagicLinksRepository,
     ProfilesRepository,
     SessionsRepository,
+    // Global guards run in this order.
     { provide: APP_GUARD, useClass: AuthGuard },
+    { provide: APP_GUARD, useExisting: RateLimitGuard },
   ],
   exports: [MagicLinksRepository, ProfilesRepository, SessionsRepository],
 })

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, gt, ne } from 'drizzle-orm';
+import { and, eq, gt, ne, sql } from 'drizzle-orm';
 
 import { Database } from '../database/database.js';
 import { sessions } from '../database/tables/accounts.js';
@@ -8,17 +8,28 @@ export type Session = typeof sessions.$inferSelect;
 
 @Injectable()
 export class SessionsRepository {
-  constructor(private readonly database: Database) {}
+  private readonly findUnexpiredQuery;
+
+  constructor(private readonly database: Database) {
+    // Every request runs this query, so it is built and planned once.
+    this.findUnexpiredQuery = database.client
+      .select()
+      .from(sessions)
+      .where(
+        and(
+          eq(sessions.token_hash, sql.placeholder('tokenHash')),
+          gt(sessions.expires_at, sql`now()`),
+        ),
+      )
+      .prepare('find_unexpired_session');
+  }
 
   async insert(session: typeof sessions.$inferInsert): Promise<void> {
     await this.database.client.insert(sessions).values(session);
   }
 
   async findUnexpired(tokenHash: string): Promise<Session | undefined> {
-    const [session] = await this.database.client
-      .select()
-      .from(sessions)
-      .where(and(eq(sessions.token_hash, tokenHash), gt(sessions.expires_at, new Date())));
+    const [session] = await this.findUnexpiredQuery.execute({ tokenHash });
     return session;
   }
 

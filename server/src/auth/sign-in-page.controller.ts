@@ -1,4 +1,4 @@
-import { Controller, Get, Header, Query } from '@nestjs/common';
+import { Controller, Get, Query } from '@nestjs/common';
 import { ApiExcludeController } from '@nestjs/swagger';
 
 import { type LinkVerification, linkVerificationSchema } from './auth.schemas.js';
@@ -11,7 +11,6 @@ import { renderSignInPage } from './sign-in-templates.js';
 export class SignInPageController {
   @Get()
   @Public()
-  @Header('Cache-Control', 'no-store')
   getSignInPage(@Query({ schema: linkVerificationSchema }) query: LinkVerification): string {
     return renderSignInPage(query.token);
   }

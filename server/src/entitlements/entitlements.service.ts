@@ -42,10 +42,10 @@ export class EntitlementsService {
       throw createInvalidReceiptError('The subscription is not active');
     }
     const profile = await this.grantPurchase(userId, purchase);
-    await purchase.acknowledge?.();
     if (purchase.replacedId) {
       await this.revokePurchase(purchase.replacedId, new Date(), purchase.expiresAt);
     }
+    await purchase.acknowledge?.();
     return profile;
   }
 
@@ -78,10 +78,14 @@ export class EntitlementsService {
     });
   }
 
-  /** The buyer while that account exists, and otherwise the reader who restored the purchase. */
+  /** The buyer while that account exists, otherwise the holder of it or of its predecessor. */
   private async findOwnerId(purchase: StorePurchase): Promise<string | undefined> {
     const buyer = purchase.buyerId ? await this.profiles.findById(purchase.buyerId) : undefined;
-    return buyer?.id ?? this.purchases.findSubscriberId(hashToken(purchase.subscriptionId));
+    return (
+      buyer?.id ??
+      (await this.purchases.findSubscriberId(hashToken(purchase.subscriptionId))) ??
+      (purchase.replacedId && this.purchases.findHolderId(hashToken(purchase.replacedId)))
+    );
   }
 
   /** Ends a purchase, and refuses its earlier receipts until `expiresAt`. */

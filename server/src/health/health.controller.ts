@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { Public } from '../auth/public.decorator.js';
 import { RespondsWith } from '../http/responds-with.decorator.js';
+import { RateLimit } from '../rate-limits/rate-limit.decorator.js';
 import { HealthService } from './health.service.js';
 
 const healthSchema = z.object({ status: z.literal('ok') }).meta({ id: 'Health' });
@@ -13,6 +14,7 @@ export class HealthController {
 
   @Get()
   @Public()
+  @RateLimit('none')
   @RespondsWith(healthSchema)
   async getHealth(): Promise<z.infer<typeof healthSchema>> {
     await this.health.checkDatabase();

@@ -8,9 +8,11 @@ import {
   HttpStatus,
   Logger,
 } from '@nestjs/common';
-import { DrizzleQueryError } from 'drizzle-orm';
 import type { Response } from 'express';
 import { z } from 'zod';
+
+import { isDatabaseOutage } from '../database/database-errors.js';
+import { ApiError } from './api-error.js';
 
 /** The shape of the errors that Express's body parsers throw. */
 const clientErrorSchema = z.object({ status: z.int().min(400).max(499), message: z.string() });
@@ -38,8 +40,14 @@ export class ErrorFilter implements ExceptionFilter {
     if (clientError) {
       return new HttpException(clientError.message, clientError.status);
     }
-    // A DrizzleQueryError's message lists the query parameters, which hold readers' data.
-    this.logger.error(error instanceof DrizzleQueryError ? error.cause : error);
+    this.logger.error(error);
+    if (isDatabaseOutage(error)) {
+      return new ApiError(
+        HttpStatus.SERVICE_UNAVAILABLE,
+        'database_unavailable',
+        'The database did not answer',
+      );
+    }
     return new HttpException('Internal server error', HttpStatus.INTERNAL_SERVER_ERROR);
   }
 }
