@@ -179,3 +179,18 @@ test("a write does not render another book's subscriber", async () => {
 
   expect(app.renderCount).toBe(0);
 });
+
+test("an offline cold start gets another device's changes on reconnect", async () => {
+  const device = new TestDevice();
+  const app = await device.launchHook(useQueueState);
+  device.setOnline(false);
+  await device.restart();
+  await device.waitUntilIdle();
+  act(() => app.current.actions.save(REBECCA));
+  device.account.putRecord('saved', 'dune', { changed_at: '2024-05-01T12:00:00.000Z' });
+
+  device.setOnline(true);
+  await device.waitUntilIdle();
+
+  expect(app.current.savedIds).toEqual(['rebecca', 'dune']);
+});
