@@ -1,18 +1,35 @@
-import { Controller, Get, NotImplementedException, Query } from '@nestjs/common';
+import { Controller, Get, Header, Query, StreamableFile } from '@nestjs/common';
 import { ApiOkResponse, ApiProduces } from '@nestjs/swagger';
 
 import { UserId } from '../auth/session.decorator.js';
+import { LocalDate } from '../http/local-date.decorator.js';
+import { TimeZone } from '../imports/time-zone.decorator.js';
 import { type ExportQuery, exportQuerySchema } from './exports.schemas.js';
+import { ExportsService } from './exports.service.js';
+
+const MEDIA_TYPES = { csv: 'text/csv', json: 'application/json' };
 
 @Controller('export')
 export class ExportsController {
+  constructor(private readonly exports: ExportsService) {}
+
   @Get()
-  @ApiProduces('text/csv', 'application/json')
+  @Header('Cache-Control', 'no-store')
+  @ApiProduces(MEDIA_TYPES.csv, MEDIA_TYPES.json)
   @ApiOkResponse({ schema: { type: 'string' } })
-  exportData(
+  async exportData(
     @UserId() userId: string,
-    @Query({ schema: exportQuerySchema }) query: ExportQuery,
-  ): Promise<string> {
-    throw new NotImplementedException();
+    @Query({ schema: exportQuerySchema }) { format }: ExportQuery,
+    @LocalDate() localDate: string,
+    @TimeZone() timeZone: string,
+  ): Promise<StreamableFile> {
+    const content =
+      format === 'csv'
+        ? await this.exports.exportCsv(userId, timeZone)
+        : await this.exports.exportJson(userId);
+    return new StreamableFile(Buffer.from(content), {
+      type: `${MEDIA_TYPES[format]}; charset=utf-8`,
+      disposition: `attachment; filename="tercet-${localDate}.${format}"`,
+    });
   }
 }

@@ -10,6 +10,7 @@ const importedRowSchema = z
 const rowIssueSchema = z
   .object({ row_number: z.number(), title: z.string(), reason: z.string() })
   .meta({ id: 'RowIssue' });
+export type RowIssue = z.infer<typeof rowIssueSchema>;
 
 export const importReportSchema = z
   .object({

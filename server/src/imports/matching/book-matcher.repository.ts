@@ -1,0 +1,28 @@
+import { Injectable } from '@nestjs/common';
+import { isNull } from 'drizzle-orm';
+
+import { Database } from '../../database/database.js';
+import { books } from '../../database/tables/books.js';
+import type { MatchableBook } from './book-matcher.js';
+
+@Injectable()
+export class BookMatcherRepository {
+  constructor(private readonly database: Database) {}
+
+  listCatalogBooks(): Promise<MatchableBook[]> {
+    return this.database.client
+      .select({
+        id: books.id,
+        title: books.title,
+        alternative_titles: books.alternative_titles,
+        authors: books.authors,
+        isbn13: books.isbn13,
+        goodreads_id: books.goodreads_id,
+        series_name: books.series_name,
+        series_index: books.series_index,
+        is_box_set: books.is_box_set,
+      })
+      .from(books)
+      .where(isNull(books.owner_id));
+  }
+}
