@@ -14,7 +14,12 @@ const LETTER_EQUIVALENTS: Record<string, string> = {
 };
 const NAME_AFFIXES = new Set(['jr', 'sr', 'ii', 'iii', 'phd', 'md', 'dr', 'sir']);
 const SERIES_SUFFIX = /\s*\(([^()]*#\s?-?\d[^()]*)\)\s*$/;
-const SUBTITLE_SEPARATOR = /\s*:\s+|[,;]\s+or,?\s+|\s+[-–—]\s+|\s+\(/i;
+const SUBTITLE_SEPARATOR =
+  /\s*:\s+|[,;] or,? | or, |, the | [-–—] | \(|,? and other |,? \d{4}[-–]\d{4}$/i;
+
+/** A subtitle that names an adaptation, a companion or a part, and so a different work. */
+const DERIVED_WORK_SUBTITLE =
+  /\b(graphic novel|manga|screenplay|companion|workbook|cookbook|coloring|study guide|summary|sequel|prequel|novella|short story|box(ed)? set|trilogy|young readers|(vol(ume)?|part|book)\.? (\d+|[ivx]+|two|three|four|five))\b/i;
 
 export function collapseWhitespace(text: string): string {
   return text.replace(/\s+/g, ' ').trim();
@@ -42,18 +47,21 @@ export function splitSeriesSuffix(text: string): { title: string; suffix: string
     : { title: collapsedText, suffix: undefined };
 }
 
-/** Splits `title` at its first subtitle separator. The subtitle is empty if there is none. */
-export function splitSubtitle(title: string): { mainTitle: string; subtitle: string } {
+/** Cuts `title` at its subtitle. `isDerivedWork` holds for one such as "The Graphic Novel". */
+export function splitSubtitle(title: string): { mainTitle: string; isDerivedWork: boolean } {
   const index = title.search(SUBTITLE_SEPARATOR);
-  return index > 0
-    ? { mainTitle: title.slice(0, index), subtitle: title.slice(index) }
-    : { mainTitle: title, subtitle: '' };
+  const endIndex = index > 0 ? index : title.length;
+  return {
+    mainTitle: title.slice(0, endIndex),
+    isDerivedWork: DERIVED_WORK_SUBTITLE.test(title.slice(endIndex)),
+  };
 }
 
 /** Returns a key that ignores case, accents, punctuation, spacing and a leading article. */
 export function getTitleKey(title: string): string {
   return normalizeText(title)
     .replace(/^(the|an|a) /, '')
+    .replace(/\bvol(ume)? 0?/, 'vol')
     .replaceAll(' ', '');
 }
 

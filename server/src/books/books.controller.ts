@@ -1,13 +1,4 @@
-import {
-  Body,
-  Controller,
-  Get,
-  HttpStatus,
-  NotImplementedException,
-  Param,
-  Post,
-  Query,
-} from '@nestjs/common';
+import { Body, Controller, Get, HttpStatus, Param, Post, Query } from '@nestjs/common';
 
 import { Public } from '../auth/public.decorator.js';
 import { UserId } from '../auth/session.decorator.js';
@@ -25,10 +16,14 @@ import {
   searchQuerySchema,
 } from './books.schemas.js';
 import { BooksService } from './books.service.js';
+import { SearchService } from './search/search.service.js';
 
 @Controller('books')
 export class BooksController {
-  constructor(private readonly books: BooksService) {}
+  constructor(
+    private readonly books: BooksService,
+    private readonly search: SearchService,
+  ) {}
 
   @Get('search')
   @Public()
@@ -37,7 +32,7 @@ export class BooksController {
     @UserId() userId: string | undefined,
     @Query({ schema: searchQuerySchema }) query: SearchQuery,
   ): Promise<SearchPage> {
-    throw new NotImplementedException();
+    return this.search.searchBooks(userId, query);
   }
 
   @Get(':id')

@@ -3,10 +3,12 @@ import { Module } from '@nestjs/common';
 import { BooksController } from './books.controller.js';
 import { BooksRepository } from './books.repository.js';
 import { BooksService } from './books.service.js';
+import { SearchRepository } from './search/search.repository.js';
+import { SearchService } from './search/search.service.js';
 
 @Module({
   controllers: [BooksController],
-  providers: [BooksService, BooksRepository],
+  providers: [BooksService, BooksRepository, SearchService, SearchRepository],
   exports: [BooksService],
 })
 export class BooksModule {}

@@ -28,10 +28,6 @@ interface TitleVariant {
 const SUBTITLE_DISTANCE = 2;
 const MIN_TRANSLITERATED_LENGTH = 7;
 
-/** A subtitle that names an adaptation, a companion or a part, and so a different work. */
-const DERIVED_WORK_SUBTITLE =
-  /\b(graphic novel|manga|screenplay|companion|workbook|cookbook|coloring|study guide|summary|sequel|prequel|novella|short story|box(ed)? set|trilogy|young readers|(vol(ume)?|part|book)\.? (\d+|[ivx]+|two|three|four|five))\b/i;
-
 /** Finds the records of a work by title and author. Both must agree. */
 export class WorkIndex<T extends Work> {
   private readonly entriesByKey = new Map<string, WorkMatch<T>[]>();
@@ -71,7 +67,8 @@ export function isSameAuthor(leftName: string, rightName: string): boolean {
   const right = getNameParts(rightName);
   if (
     getAuthorKey(leftName) === getAuthorKey(rightName) ||
-    left.toSorted().join() === right.toSorted().join()
+    containsName(left, right) ||
+    containsName(right, left)
   ) {
     return true;
   }
@@ -80,6 +77,12 @@ export function isSameAuthor(leftName: string, rightName: string): boolean {
     (leftGivenName.startsWith(rightGivenName) || rightGivenName.startsWith(leftGivenName)) &&
     isSameSurname(left.at(-1) ?? '', right.at(-1) ?? '')
   );
+}
+
+/** "Miguel de Cervantes Saavedra" contains "Miguel de Cervantes", and "Liu Cixin" "Cixin Liu". */
+function containsName(parts: readonly string[], otherParts: readonly string[]): boolean {
+  const words = otherParts.filter((part) => part.length > 1);
+  return words.length >= 2 && otherParts.every((part) => parts.includes(part));
 }
 
 function isSameSurname(left: string, right: string): boolean {
@@ -96,9 +99,9 @@ function hasCommonAuthor(left: Work, right: Work): boolean {
 function getTitleVariants(work: Work): TitleVariant[] {
   return [work.title, ...(work.alternative_titles ?? [])].flatMap((text, index) => {
     const { title } = splitSeriesSuffix(text);
-    const { mainTitle, subtitle } = splitSubtitle(title);
+    const { mainTitle, isDerivedWork } = splitSubtitle(title);
     const variants = [{ key: getTitleKey(title), distance: index === 0 ? 0 : 1 }];
-    if (subtitle && !DERIVED_WORK_SUBTITLE.test(subtitle)) {
+    if (mainTitle !== title && !isDerivedWork) {
       variants.push({ key: getTitleKey(mainTitle), distance: SUBTITLE_DISTANCE });
     }
     return variants;

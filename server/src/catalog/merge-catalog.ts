@@ -1,10 +1,8 @@
 import { getAuthorKey, getTitleKey } from '../books/book-text.js';
 import { buildInfoLink } from '../books/info-link.js';
-import { isSameAuthor, WorkIndex } from '../books/work-index.js';
+import { isSameAuthor } from '../books/work-index.js';
 import type { CatalogBook } from './catalog-book.js';
-
-/** Maps each imported book to the bundled record of the same work. */
-type BookPairs = Map<CatalogBook, CatalogBook>;
+import { type BookPairs, pairBooks } from './pair-books.js';
 
 /**
  * Returns one book per work. Readers' records refer to the ids in `storedIds`, so those are kept;
@@ -34,41 +32,6 @@ export function mergeCatalog(
   return [...mergedBooks, ...bundledBooks.filter((book) => !pairedBooks.has(book))];
 }
 
-/** Pairs one to one: first by id, then by the closest title, then by the most ratings. */
-function pairBooks(
-  bundledBooks: readonly CatalogBook[],
-  importedBooks: readonly CatalogBook[],
-  storedIds: ReadonlySet<string>,
-): BookPairs {
-  const importedById = new Map(importedBooks.map((book) => [book.id, book]));
-  const index = new WorkIndex(importedBooks);
-  const candidates = bundledBooks.flatMap((bundled) => {
-    const sameBook = importedById.get(bundled.id);
-    if (sameBook) {
-      return [{ bundled, work: sameBook, distance: -1 }];
-    }
-    return index
-      .findMatches(bundled)
-      .filter(({ work }) => !(storedIds.has(bundled.id) && storedIds.has(work.id)))
-      .map((match) => ({ bundled, ...match }));
-  });
-  candidates.sort(
-    (left, right) =>
-      left.distance - right.distance ||
-      (right.work.ratings_count ?? 0) - (left.work.ratings_count ?? 0),
-  );
-
-  const pairs: BookPairs = new Map();
-  const pairedBooks = new Set<CatalogBook>();
-  for (const { bundled, work } of candidates) {
-    if (!pairs.has(work) && !pairedBooks.has(bundled)) {
-      pairs.set(work, bundled);
-      pairedBooks.add(bundled);
-    }
-  }
-  return pairs;
-}
-
 /** Maps author keys to the bundled spelling, since taste weights are keyed by the exact name. */
 function mapAuthorNames(
   bundledBooks: readonly CatalogBook[],
@@ -76,9 +39,14 @@ function mapAuthorNames(
 ): Map<string, string> {
   const names = new Map<string, string>();
   for (const [imported, bundled] of pairs) {
+    const hasSoleAuthor = imported.authors.length === 1 && bundled.authors.length === 1;
     for (const name of imported.authors) {
-      const bundledName = bundled.authors.find((other) => isSameAuthor(name, other));
-      names.set(getAuthorKey(name), bundledName ?? names.get(getAuthorKey(name)) ?? name);
+      const bundledName = bundled.authors.find(
+        (other) => hasSoleAuthor || isSameAuthor(name, other),
+      );
+      if (bundledName) {
+        names.set(getAuthorKey(name), bundledName);
+      }
     }
   }
   for (const name of bundledBooks.flatMap((book) => book.authors)) {

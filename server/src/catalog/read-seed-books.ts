@@ -22,6 +22,9 @@ export async function readSeedBooks(directory = SEED_DIRECTORY): Promise<Catalog
       }
       try {
         const book = seedBookSchema.parse(JSON.parse(line));
+        if (booksById.has(book.id)) {
+          throw new Error(`The id ${book.id} is used twice`);
+        }
         booksById.set(book.id, toCatalogBook(book));
       } catch (error) {
         throw createSourceError(`${fileName}:${index + 1}`, error);

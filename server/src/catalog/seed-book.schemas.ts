@@ -28,7 +28,10 @@ export const seedBookSchema = z
     accolades: z.array(textSchema.regex(/^.+, \d{4}$/, 'Expected "Award name, year"')),
     avg_rating: z.number().min(1).max(5).multipleOf(0.1).nullable(),
     ratings_count: z.int32().positive().nullable(),
-    description: nameSchema,
+    description: nameSchema.refine((text) => {
+      const wordCount = text.split(/\s+/).length;
+      return wordCount >= 35 && wordCount <= 60;
+    }, 'Expected 35 to 60 words'),
     cover_url: z
       .url({ protocol: /^https$/ })
       .nullable()

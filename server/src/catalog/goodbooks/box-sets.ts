@@ -5,9 +5,9 @@ import type { GoodbooksWork } from './read-works.js';
 const VOLUME_RANGE = /(?<![\d.])\d+ ?[-–] ?\d+(?![\d.])/;
 const BOX_SET_TITLE =
   /\bbox(ed)?[ -]?set\b|\bomnibus\b|\b(books|volume set)\b.*\d[-–]\d|\d[- ](book|volume) set|\bcomplete (novels|works)\b/i;
-const COLLECTED_SERIES_TITLE = /\b(trilogy|complete|ultimate|collection)\b|, .*, /i;
-/** Titles joined by a slash, as in "The Iliad/The Odyssey". */
-const JOINED_TITLES = /\p{L}{3} ?\/ ?(\p{Lu}\p{L}{2}|A |\d{4}\b)/u;
+const COLLECTED_SERIES_TITLE = /\b(trilogy|complete|ultimate|collection)\b|: .+, .+, /i;
+/** Titles joined by a slash, as in "The Iliad/The Odyssey", but not "Piano/Vocal". */
+const JOINED_TITLES = / \p{L}{3,} ?\/ ?(\p{Lu}\p{L}{2}|A |\d{4}\b)| \/ .+ \/ /u;
 
 /** Returns whether `work` binds together books that are also published separately. */
 export function isBoxSet(work: GoodbooksWork): boolean {

@@ -1,5 +1,11 @@
 import { isFictionGenre, isNonfictionGenre, type Subject } from '../../books/subjects.js';
 import {
+  DEFAULT_SUBJECT_WEIGHT,
+  REQUIRED_SUBJECTS,
+  SUBJECT_WEIGHTS,
+  SUPERSEDING_SUBJECTS,
+} from './subject-rules.js';
+import {
   FICTION_SHELVES,
   NONFICTION_SHELVES,
   type SubjectShelves,
@@ -9,85 +15,32 @@ import {
 /** Maps a shelf name to the number of readers who put the book on it. */
 export type ShelfCounts = ReadonlyMap<string, number>;
 
+type SubjectCounts = Map<Subject, number>;
+
 const MIN_SUBJECT_COUNT = 3;
 const MAX_SUBJECT_COUNT = 6;
-/** The share of the top subject's score that a subject needs, or needs to reach the minimum. */
-const MIN_SCORE_SHARE = 0.2;
-const MIN_FALLBACK_SCORE_SHARE = 0.05;
 const MIN_READER_COUNT = 2;
-
-/** Readers use broad shelves far more than specific ones, so the counts are weighted. */
-const DEFAULT_WEIGHT = 4;
-const BROAD_SUBJECT_WEIGHTS: Partial<Record<Subject, number>> = {
-  Adventure: 1.5,
-  Biography: 1,
-  "Children's fiction": 1,
-  Classics: 1,
-  'Comic fiction': 1.5,
-  'Contemporary fiction': 1,
-  'Contemporary romance': 1.5,
-  'Crime fiction': 1.5,
-  Dystopia: 1.5,
-  Family: 2,
-  Fantasy: 1,
-  'Graphic novel': 1,
-  'Historical fiction': 1,
-  History: 1,
-  Horror: 1.5,
-  Humor: 1,
-  'Literary fiction': 3,
-  Memoir: 1,
-  Mystery: 1,
-  'Paranormal romance': 1.5,
-  Philosophy: 1.5,
-  'Philosophical fiction': 2,
-  'Picture book': 1.5,
-  'Popular science': 1.5,
-  'Psychological fiction': 2,
-  Psychology: 1.5,
-  Romance: 1,
-  'Romantic comedy': 1,
-  'Science fiction': 1,
-  'Self-help': 1,
-  'Short stories': 1.5,
-  Spirituality: 1,
-  Thriller: 0.8,
-  'Urban fantasy': 1.5,
-  Vampires: 1.5,
-  'Young adult': 1,
-};
-
-/** Subjects whose shelves readers also use, wrongly, for books of a stronger subject. */
-const SUPERSEDING_SUBJECTS: Partial<Record<Subject, Subject[]>> = {
-  Biography: ['Memoir'],
-  "Children's fiction": ['Young adult'],
-  'Comic fiction': ["Children's fiction", 'Graphic novel', 'Drama', 'Romance', 'Fantasy'],
-  'Contemporary fiction': [
-    'Historical fiction',
-    'Fantasy',
-    'Science fiction',
-    'Thriller',
-    'Mystery',
-    'Contemporary romance',
-    "Children's fiction",
-    'Classics',
-  ],
-  'Epic fantasy': ["Children's fiction"],
-  'Historical fiction': ['Classics'],
-  Humor: ['Comic fiction'],
-  'Literary fiction': ['Drama', 'Poetry'],
-  Memoir: ['Biography'],
-  'Middle Ages': ['Fantasy'],
-  'Romantic comedy': ['Contemporary fiction', 'Romance', 'Historical fiction', 'Young adult'],
-  'Science fiction': ['Fantasy'],
-  Fantasy: ['Science fiction'],
-  'Young adult': ["Children's fiction", 'Classics'],
-};
+/** The share of the top score that a subject needs, and that each of the first three needs. */
+const MIN_SCORE_SHARE = 0.2;
+const MIN_LEADING_SCORE_SHARE = 0.04;
 /** A superseded subject stays if it has this share of the stronger one's readers. */
 const MIN_COEXISTING_SHARE = 0.55;
 
-const FICTION_MARKERS = 'fiction novels novel literary-fiction historical-fiction general-fiction';
-const NONFICTION_MARKERS = 'non-fiction nonfiction non-fic';
+/** Few readers shelve genre fiction as "fiction", so its main genres count as well. */
+const FICTION_MARKERS = [
+  'fiction',
+  'novels',
+  'historical-fiction',
+  'fantasy',
+  'romance',
+  'science-fiction',
+  'manga',
+  'picture-books',
+];
+const NONFICTION_MARKERS = ['non-fiction', 'nonfiction', 'non-fic'];
+
+const FICTION_SUBJECTS = indexByShelf({ ...FICTION_SHELVES, ...THEME_SHELVES });
+const NONFICTION_SUBJECTS = indexByShelf({ ...NONFICTION_SHELVES, ...THEME_SHELVES });
 
 /**
  * Returns up to six subjects, the most defining first. A book with no genre among them also gets
@@ -95,53 +48,65 @@ const NONFICTION_MARKERS = 'non-fiction nonfiction non-fic';
  */
 export function deriveCategories(shelves: ShelfCounts): string[] {
   const isFiction = isShelvedAsFiction(shelves);
-  const genreShelves = isFiction ? FICTION_SHELVES : NONFICTION_SHELVES;
-  const counts = countSubjects(shelves, { ...genreShelves, ...THEME_SHELVES });
-  const ranking = [...counts]
-    .filter(([subject]) => !isSuperseded(subject, counts))
-    .map(([subject, count]) => ({
-      subject,
-      score: count * (BROAD_SUBJECT_WEIGHTS[subject] ?? DEFAULT_WEIGHT),
-    }))
-    .sort((left, right) => right.score - left.score);
-
-  const referenceScore = Math.min(ranking[0]?.score ?? 0, Math.max(...counts.values()));
-  const subjects = ranking
-    .filter(({ score }, index) => {
-      const share = index < MIN_SUBJECT_COUNT ? MIN_FALLBACK_SCORE_SHARE : MIN_SCORE_SHARE;
-      return score >= referenceScore * share;
-    })
-    .slice(0, MAX_SUBJECT_COUNT)
-    .map(({ subject }) => subject);
-
+  const subjects = selectSubjects(
+    countSubjects(shelves, isFiction ? FICTION_SUBJECTS : NONFICTION_SUBJECTS),
+  );
   const hasGenre = subjects.some(isFiction ? isFictionGenre : isNonfictionGenre);
   return hasGenre ? subjects : [...subjects, isFiction ? 'Fiction' : 'Non-fiction'];
 }
 
-/** Few readers shelve genre fiction as "fiction", so its main genres count as well. */
+function indexByShelf(subjectShelves: SubjectShelves): Map<string, Subject[]> {
+  const index = new Map<string, Subject[]>();
+  for (const [subject, shelfNames] of Object.entries(subjectShelves)) {
+    for (const name of shelfNames.split(' ')) {
+      index.set(name, [...(index.get(name) ?? []), subject as Subject]);
+    }
+  }
+  return index;
+}
+
 function isShelvedAsFiction(shelves: ShelfCounts): boolean {
-  const fictionCount = Math.max(
-    countReaders(shelves, FICTION_MARKERS),
-    countReaders(shelves, 'fantasy romance sci-fi science-fiction manga picture-books'),
-  );
-  return fictionCount >= countReaders(shelves, NONFICTION_MARKERS);
+  const getCount = (name: string): number => shelves.get(name) ?? 0;
+  const nonfictionCount = NONFICTION_MARKERS.reduce((sum, name) => sum + getCount(name), 0);
+  return Math.max(...FICTION_MARKERS.map(getCount)) >= nonfictionCount;
 }
 
-function countSubjects(shelves: ShelfCounts, subjectShelves: SubjectShelves): Map<Subject, number> {
-  return new Map(
-    Object.entries(subjectShelves)
-      .map(([subject, names]) => [subject as Subject, countReaders(shelves, names)] as const)
-      .filter(([, count]) => count >= MIN_READER_COUNT),
-  );
+function countSubjects(
+  shelves: ShelfCounts,
+  subjectsByShelf: ReadonlyMap<string, Subject[]>,
+): SubjectCounts {
+  const counts: SubjectCounts = new Map();
+  for (const [name, readerCount] of shelves) {
+    for (const subject of subjectsByShelf.get(name) ?? []) {
+      counts.set(subject, (counts.get(subject) ?? 0) + readerCount);
+    }
+  }
+  return counts;
 }
 
-function countReaders(shelves: ShelfCounts, shelfNames: string): number {
-  return shelfNames.split(' ').reduce((sum, name) => sum + (shelves.get(name) ?? 0), 0);
+function selectSubjects(counts: SubjectCounts): Subject[] {
+  const ranking = [...counts]
+    .filter(([subject, count]) => count >= MIN_READER_COUNT && isPlausible(subject, counts))
+    .map(([subject, count]) => ({
+      subject,
+      score: count * (SUBJECT_WEIGHTS[subject] ?? DEFAULT_SUBJECT_WEIGHT),
+    }))
+    .sort((left, right) => right.score - left.score);
+  // The cap keeps one heavily weighted subject from excluding all the others.
+  const topScore = Math.min(ranking[0]?.score ?? 0, Math.max(...counts.values()));
+  return ranking
+    .filter(({ score }, index) => {
+      const share = index < MIN_SUBJECT_COUNT ? MIN_LEADING_SCORE_SHARE : MIN_SCORE_SHARE;
+      return score >= topScore * share;
+    })
+    .slice(0, MAX_SUBJECT_COUNT)
+    .map(({ subject }) => subject);
 }
 
-function isSuperseded(subject: Subject, counts: ReadonlyMap<Subject, number>): boolean {
+function isPlausible(subject: Subject, counts: SubjectCounts): boolean {
   const count = counts.get(subject) ?? 0;
-  return (SUPERSEDING_SUBJECTS[subject] ?? []).some(
+  const isSuperseded = (SUPERSEDING_SUBJECTS[subject] ?? []).some(
     (other) => count < (counts.get(other) ?? 0) * MIN_COEXISTING_SHARE,
   );
+  return !isSuperseded && (REQUIRED_SUBJECTS[subject] ?? []).every((other) => counts.has(other));
 }

@@ -11,7 +11,7 @@ const convertHtml = compile({
 
 /** A paragraph about the Goodreads record rather than the book. */
 const EDITION_NOTE =
-  /^.{0,80}(librarian('?s)? note|alternat(e|ive)[ -]cover|cover edition).{0,200}$/gim;
+  /^.{0,80}(librarian('?s)? note|alternat(e|ive)[ -]cover|cover edition|\bISBN).{0,200}$/gim;
 
 export function convertDescription(html: string): string | null {
   const text = convertHtml(html)

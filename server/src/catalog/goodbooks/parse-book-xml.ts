@@ -52,14 +52,11 @@ export function parseBookXml(xml: string): BookXml {
   };
 }
 
-function findElements(parent: XmlElement | null, ...path: string[]): XmlElement[] {
-  return path.reduce(
-    (elements, name) =>
-      elements
-        .flatMap((element) => element.children)
-        .filter((node): node is XmlElement => node instanceof XmlElement && node.name === name),
-    parent ? [parent] : [],
+function findElements(parent: XmlElement | null, ...[name, ...path]: string[]): XmlElement[] {
+  const elements = (parent?.children ?? []).filter(
+    (node): node is XmlElement => node instanceof XmlElement && node.name === name,
   );
+  return path.length > 0 ? elements.flatMap((element) => findElements(element, ...path)) : elements;
 }
 
 function getText(parent: XmlElement, ...path: string[]): string {

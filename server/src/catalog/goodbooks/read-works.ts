@@ -16,7 +16,9 @@ export interface GoodbooksWork extends CsvBook, Omit<BookXml, 'descriptionHtml' 
 
 export type ProgressListener = (readCount: number, totalCount: number) => void;
 
-/** Decompresses one XML document at a time, and verifies its checksum. */
+const BATCH_SIZE = 20;
+
+/** Decompresses a few XML documents at a time, and verifies their checksums. */
 export async function readWorks(
   directory: string,
   onProgress?: ProgressListener,
@@ -27,10 +29,13 @@ export async function readWorks(
   const entryNames = await listDocuments(archive, archivePath);
   try {
     const works: GoodbooksWork[] = [];
-    for (const row of rows) {
-      works.push(await readWork(archive, archivePath, row));
-      entryNames.delete(getEntryName(row));
+    while (works.length < rows.length) {
+      const batch = rows.slice(works.length, works.length + BATCH_SIZE);
+      works.push(...(await Promise.all(batch.map((row) => readWork(archive, archivePath, row)))));
       onProgress?.(works.length, rows.length);
+    }
+    for (const row of rows) {
+      entryNames.delete(getEntryName(row));
     }
     // A CSV file that was cut at a line break is still well-formed.
     if (entryNames.size > 0) {

@@ -8,7 +8,7 @@ export const FICTION_SHELVES: SubjectShelves = {
   'Literary fiction': 'literary-fiction literary lit-fic booker-prize man-booker',
   Classics: 'classics classic classic-literature classic-fiction modern-classics',
   'Contemporary fiction':
-    'contemporary-fiction contemporary realistic-fiction women-s-fiction womens-fiction modern-fiction ya-contemporary',
+    'contemporary-fiction contemporary realistic-fiction women-s-fiction womens-fiction modern-fiction ya-contemporary chick-lit',
   'Historical fiction': 'historical-fiction historical fiction-historical historic-fiction',
   'Family saga': 'family-saga sagas',
   'Family drama': 'family-drama family-relationships dysfunctional-family',
@@ -27,7 +27,7 @@ export const FICTION_SHELVES: SubjectShelves = {
   'War fiction': 'war war-fiction military military-fiction',
   Western: 'western westerns',
   'Southern fiction': 'southern southern-fiction southern-lit southern-gothic southern-literature',
-  Adventure: 'adventure action-adventure pirates',
+  Adventure: 'adventure action-adventure action pirates',
   'Christian fiction': 'christian-fiction christian christian-romance',
   Mystery: 'mystery mysteries murder-mystery mystery-crime crime-mystery',
   'Detective fiction': 'detective detectives detective-fiction sherlock-holmes',
