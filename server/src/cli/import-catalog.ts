@@ -1,4 +1,3 @@
-import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { CatalogService, formatChanges } from '../catalog/catalog.service.js';
@@ -6,6 +5,7 @@ import { readGoodbooks } from '../catalog/goodbooks/read-goodbooks.js';
 import { readSeedBooks } from '../catalog/read-seed-books.js';
 import { parseDatabaseUrl } from '../config/server-config.js';
 import { Database } from '../database/database.js';
+import { resolveArgumentPath } from './resolve-argument-path.js';
 import { runCommand } from './run-command.js';
 
 const PROGRESS_INTERVAL = 1000;
@@ -23,10 +23,7 @@ await runCommand(async () => {
   }
   const database = new Database(parseDatabaseUrl(process.env));
   try {
-    const { books } = await readGoodbooks(
-      resolve(process.env.INIT_CWD ?? '', directory),
-      printProgress,
-    );
+    const { books } = await readGoodbooks(resolveArgumentPath(directory), printProgress);
     console.log('Merging with the bundled catalog');
     const changes = await new CatalogService(database).updateCatalog(await readSeedBooks(), books);
     console.log(formatChanges(changes));
