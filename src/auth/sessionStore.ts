@@ -26,12 +26,14 @@ const storedStateSchema = z.object({
   session: sessionSchema.nullable().catch(null),
   isGuest: z.boolean().catch(false),
   pendingAction: pendingActionSchema.nullable().catch(null),
+  /** The address whose sign-in link was requested in order to choose a new password. */
+  passwordResetEmail: z.string().nullable().catch(null),
 });
 
 type StoredState = z.infer<typeof storedStateSchema>;
 
-interface SignIn {
-  method: 'link' | 'password';
+export interface SignIn {
+  shouldOfferPassword: boolean;
   /** The book of the guest's pending action. */
   returnBookId: string | null;
 }
@@ -47,6 +49,7 @@ const SIGNED_OUT_STATE: SessionState = {
   session: null,
   isGuest: false,
   pendingAction: null,
+  passwordResetEmail: null,
   hasExpired: false,
   lastSignIn: null,
 };
@@ -56,7 +59,12 @@ export const useSessionStore = create<SessionState>()(
     name: 'tercet.session',
     storage: createJSONStorage<StoredState>(() => AsyncStorage),
     skipHydration: true,
-    partialize: ({ session, isGuest, pendingAction }) => ({ session, isGuest, pendingAction }),
+    partialize: ({ session, isGuest, pendingAction, passwordResetEmail }) => ({
+      session,
+      isGuest,
+      pendingAction,
+      passwordResetEmail,
+    }),
     merge: (stored) => ({ ...SIGNED_OUT_STATE, ...storedStateSchema.safeParse(stored).data }),
   }),
 );
@@ -84,12 +92,17 @@ export function subscribeToSessionChange(listener: () => void): Cleanup {
   });
 }
 
-export function startSession(session: SignInResult, method: SignIn['method']): void {
-  useSessionStore.setState(({ pendingAction }) => ({
+export function startSession(session: SignInResult, method: 'link' | 'password'): void {
+  const { email, has_password } = session.profile;
+  useSessionStore.setState(({ pendingAction, passwordResetEmail }) => ({
     session,
     isGuest: false,
     hasExpired: false,
-    lastSignIn: { method, returnBookId: pendingAction?.book.id ?? null },
+    passwordResetEmail: null,
+    lastSignIn: {
+      shouldOfferPassword: method === 'link' && (!has_password || passwordResetEmail === email),
+      returnBookId: pendingAction?.book.id ?? null,
+    },
   }));
 }
 
@@ -109,6 +122,10 @@ export function clearLastSignIn(): void {
 
 export function continueAsGuest(): void {
   useSessionStore.setState({ isGuest: true, pendingAction: null, hasExpired: false });
+}
+
+export function setPasswordResetEmail(passwordResetEmail: string | null): void {
+  useSessionStore.setState({ passwordResetEmail });
 }
 
 export function setPendingAction(pendingAction: PendingAction | null): void {

@@ -1,25 +1,36 @@
 import { noop, useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { request } from '@/api/client';
-import type { Credentials } from '@/api/generated/schema';
+import { httpClient, request } from '@/api/client';
+import type { Credentials, SignInResult } from '@/api/generated/schema';
 
-import { endSession, isSignedIn, startSession } from './sessionStore';
+import { endSession, getSession, setPasswordResetEmail, startSession } from './sessionStore';
 
-export function useSendMagicLink(): UseMutationResult<void, Error, string> {
+export interface LinkRequest {
+  email: string;
+  /** Opening the link then leads to the choice of a new password. */
+  isPasswordReset: boolean;
+}
+
+export function useSendMagicLink(): UseMutationResult<void, Error, LinkRequest> {
   return useMutation({
-    mutationFn: (email) => request('post /auth/magic-link', { body: { email }, isAnonymous: true }),
+    mutationFn: async ({ email, isPasswordReset }) => {
+      await request('post /auth/magic-link', { body: { email }, isAnonymous: true });
+      setPasswordResetEmail(isPasswordReset ? email : null);
+    },
   });
 }
 
-export function useSignInWithLink(): UseMutationResult<void, Error, string> {
+/** Exchanges a link's token for a session. Pass it to `startLinkSession` or `revokeSession`. */
+export function useVerifyLink(): UseMutationResult<SignInResult, Error, string> {
   return useMutation({
-    mutationFn: async (token) => {
-      const session = await request('post /auth/verify', { body: { token }, isAnonymous: true });
-      // A link can be opened during another session.
-      if (isSignedIn()) revokeSession();
-      startSession(session, 'link');
-    },
+    mutationFn: (token) => request('post /auth/verify', { body: { token }, isAnonymous: true }),
   });
+}
+
+/** Replaces the current session, if there is one. */
+export function startLinkSession(session: SignInResult): void {
+  revokeCurrentSession();
+  startSession(session, 'link');
 }
 
 export function useSignInWithPassword(): UseMutationResult<void, Error, Credentials> {
@@ -32,10 +43,17 @@ export function useSignInWithPassword(): UseMutationResult<void, Error, Credenti
 
 /** Takes effect at once, also offline. Unsent writes stay queued for the profile's next sign-in. */
 export function signOut(): void {
-  revokeSession();
+  revokeCurrentSession();
   endSession({ hasExpired: false });
 }
 
-function revokeSession(): void {
-  request('post /auth/signout', {}).catch(noop);
+export function revokeSession({ token }: SignInResult): void {
+  // Not `request`, which can send only the current session's token.
+  const headers = { Authorization: `Bearer ${token}` };
+  httpClient.post('/auth/signout', undefined, { headers }).catch(noop);
+}
+
+function revokeCurrentSession(): void {
+  const session = getSession();
+  if (session) revokeSession(session);
 }

@@ -19,9 +19,11 @@ export type TabParamList = {
 };
 
 export type RootStackParamList = {
-  Welcome: undefined;
-  VerifyLink: { token: string };
-  Password: undefined;
+  Welcome: { linkError?: string } | undefined;
+  /** A truncated deep link has no token. */
+  VerifyLink: { token?: string } | undefined;
+  /** Just after a sign-in by link, the current password is not needed. */
+  Password: { isLinkVerified: boolean } | undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Burst: { category?: Category } | undefined;
   BookDetail: { bookId: string };
@@ -31,6 +33,7 @@ export type RootStackParamList = {
   TasteBooks: { category: Category; kind: 'subject' | 'author'; name: string };
   MarkRead: { bookId: string };
   AddBook: { title?: string; author?: string } | undefined;
+  AddToLibrary: undefined;
   ConfirmSignOut: undefined;
   ConfirmClearTaste: undefined;
   ConfirmDeleteAccount: undefined;
