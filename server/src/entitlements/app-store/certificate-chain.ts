@@ -3,8 +3,8 @@ import { type KeyObject, X509Certificate } from 'node:crypto';
 import { X509Certificate as ParsedCertificate } from '@peculiar/x509';
 
 // Apple's root also vouches for developers' certificates. Only these extensions mark the App Store's.
-export const RECEIPT_SIGNER_OID = '1.2.840.113635.100.6.11.1';
-export const WWDR_INTERMEDIATE_OID = '1.2.840.113635.100.6.2.1';
+const RECEIPT_SIGNER_OID = '1.2.840.113635.100.6.11.1';
+const WWDR_INTERMEDIATE_OID = '1.2.840.113635.100.6.2.1';
 
 /** Returns the leaf's key if `x5c` was an App Store chain at `signedAt`, and throws otherwise. */
 export function verifyCertificateChain(
