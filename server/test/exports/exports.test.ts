@@ -139,6 +139,6 @@ describe('the JSON export', async () => {
     const { body } = await api.get('/export?format=json');
 
     expect(rows).toContainEqual({ name: 'sessions' });
-    expect(rows.filter(({ name }) => !((sectionNames[name] ?? name) in body))).toEqual([]);
+    expect(rows.filter(({ name }) => !Object.hasOwn(body, sectionNames[name] ?? name))).toEqual([]);
   });
 });

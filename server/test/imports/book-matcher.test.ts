@@ -25,6 +25,7 @@ const matcher = new BookMatcher([
   buildBook('saga-1', 'Saga', 'Brian K. Vaughan', inSeries('Saga', 1)),
   buildBook('saga-2', 'Saga', 'Brian K. Vaughan', inSeries('Saga', 2)),
   buildBook('caspian', 'Prince Caspian', 'C. S. Lewis', inSeries('Narnia', 4)),
+  buildBook('march', 'March: Book One', 'John Lewis', inSeries('March', 1)),
   buildBook('year-one', 'Batman: Year One', 'Frank Miller'),
   buildBook('sapiens', 'Sapiens', 'Yuval Noah Harari'),
 ]);
@@ -53,6 +54,7 @@ describe('BookMatcher', () => {
     ['Emma (Penguin Classics)', 'Austen, Jane', 'emma'],
     ['Mistborn: The Final Empire (Mistborn, #1)', 'Brandon Sanderson', 'mistborn'],
     ['Mistborn: Anniversary Edition', 'Brandon Sanderson', 'mistborn'],
+    ['March: Book One', 'John Lewis', 'march'],
     ['Saga (Saga, #2)', 'Brian Vaughan', 'saga-2'],
     ['Prince Caspian (Narnia, #2)', 'C.S. Lewis', 'caspian'],
   ])('matches %s by %s', (title, author, id) => {
@@ -64,6 +66,7 @@ describe('BookMatcher', () => {
     ['a volume named after its series', 'Mistborn: The Well of Ascension', 'Brandon Sanderson'],
     ['another volume number', 'Mistborn: Secret History (Mistborn, #3.5)', 'Brandon Sanderson'],
     ['a missing volume', 'Saga (Saga, #3)', 'Brian K. Vaughan'],
+    ['an adaptation', 'Emma (Classic Graphic Novels, #1)', 'Jane Austen'],
     ['a box set', 'Mistborn (Mistborn, #1-3)', 'Brandon Sanderson'],
     ['a title that fits two books', 'Saga', 'Brian K. Vaughan'],
     ['another subtitle', 'Batman: The Dark Knight Returns', 'Frank Miller'],

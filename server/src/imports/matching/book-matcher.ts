@@ -19,6 +19,7 @@ export type MatchableBook = Pick<
 type BookQuery = Pick<RowBook, 'title' | 'authors' | 'contributors' | 'isbn13' | 'goodreads_id'>;
 
 const VOLUME_NUMBER = /#\s?(\d+(?:\.\d+)?)(\s?[-–]\s?\d)?/;
+const ADAPTED_SERIES = /graphic novel/i;
 /** A subtitle that describes the book or its edition, and so names no other volume. */
 const GENERIC_SUBTITLE = /^\W*(a novel|(book|volume) (1|one)|.* edition)\W*$/i;
 
@@ -60,18 +61,24 @@ export class BookMatcher {
   }
 }
 
-/** Rejects a match whose title agrees only because it is the name of the series. */
+/** Rejects another volume, a box set or an adaptation that shares the title of the book. */
 function isSameVolume(rowTitle: string, { work }: WorkMatch<MatchableBook>): boolean {
   const { title, suffix } = splitSeriesSuffix(rowTitle);
   const [, volumeNumber, rangeEnd] = VOLUME_NUMBER.exec(suffix ?? '') ?? [];
+  if (ADAPTED_SERIES.test(suffix ?? '') && !ADAPTED_SERIES.test(work.series_name ?? '')) {
+    return false;
+  }
   if (rangeEnd) {
     return work.is_box_set || work.series_index === null;
   }
 
   const { mainTitle } = splitSubtitle(title);
-  const subtitle = title.slice(mainTitle.length);
-  const titleKey = getTitleKey(GENERIC_SUBTITLE.test(subtitle) ? mainTitle : title);
-  const isSameTitle = [work.title, ...work.alternative_titles].map(getTitleKey).includes(titleKey);
+  const rowTitles = GENERIC_SUBTITLE.test(title.slice(mainTitle.length))
+    ? [title, mainTitle]
+    : [title];
+  const rowKeys = rowTitles.map(getTitleKey);
+  const workTitles = [work.title, ...work.alternative_titles];
+  const isSameTitle = workTitles.some((workTitle) => rowKeys.includes(getTitleKey(workTitle)));
   const seriesKey = getTitleKey(work.series_name ?? '');
   if (volumeNumber === undefined) {
     // "Mistborn: The Well of Ascension" is not "Mistborn".
@@ -81,5 +88,7 @@ function isSameVolume(rowTitle: string, { work }: WorkMatch<MatchableBook>): boo
     return isSameTitle || Number(volumeNumber) <= 1;
   }
   // Sources number some series differently, so a distinctive title outweighs the number.
-  return Number(volumeNumber) === work.series_index || (isSameTitle && titleKey !== seriesKey);
+  return (
+    Number(volumeNumber) === work.series_index || (isSameTitle && !rowKeys.includes(seriesKey))
+  );
 }

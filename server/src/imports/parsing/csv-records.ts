@@ -6,55 +6,59 @@ export interface CsvRecord {
   cells: string[];
 }
 
-const LINE_FEED = 0x0a;
+interface Batch {
+  rows: string[][];
+  byteCount: number;
+}
 
-/**
- * Returns up to `maxCount` records, blank ones included. A record with unbalanced quotes ends with
- * its first line, so that it cannot absorb the records that follow it.
- */
-export function parseRecords(text: string, delimiter: string, maxCount: number): CsvRecord[] {
+const LINE_FEED = 0x0a;
+const BATCH_SIZE = 500;
+
+/** Yields every record, blank ones included. It parses lazily, so a caller can stop at a limit. */
+export function* parseRecords(text: string, delimiter: string): Generator<CsvRecord> {
   const options: Options = {
     delimiter,
     record_delimiter: '\n',
     relax_column_count: true,
     trim: true,
   };
-  const rows: string[][] = [];
-  let remainder = Buffer.from(text.replace(/\r\n?/g, '\n'));
-
-  while (remainder.length > 0 && rows.length < maxCount) {
-    const errorOffset = appendValidRows(rows, remainder, {
-      ...options,
-      to: maxCount - rows.length,
-    });
-    if (errorOffset === undefined) {
-      break;
+  let remainder: Buffer = Buffer.from(text.replace(/\r\n?/g, '\n'));
+  let rowNumber = 0;
+  while (remainder.length > 0) {
+    const { rows, byteCount } =
+      parseValidRows(remainder, options) ?? parseMalformedLine(remainder, options);
+    for (const cells of rows) {
+      rowNumber += 1;
+      yield { rowNumber, cells };
     }
-    const lineFeedIndex = remainder.indexOf(LINE_FEED, errorOffset);
-    const lineEnd = lineFeedIndex < 0 ? remainder.length : lineFeedIndex;
-    rows.push(parseMalformedLine(remainder.subarray(errorOffset, lineEnd), options));
-    remainder = remainder.subarray(lineEnd + 1);
+    remainder = remainder.subarray(byteCount);
   }
-  return rows.map((cells, index) => ({ rowNumber: index + 1, cells }));
 }
 
-/** Returns the byte offset of the first malformed record, if there is one. */
-function appendValidRows(rows: string[][], input: Buffer, options: Options): number | undefined {
-  let offset = 0;
-  const result = tryParse(input, {
+/** Parses up to the first malformed record. Returns undefined if `input` starts with one. */
+function parseValidRows(input: Buffer, options: Options): Batch | undefined {
+  const batch: Batch = { rows: [], byteCount: 0 };
+  tryParse(input, {
     ...options,
+    to: BATCH_SIZE,
     on_record: (cells, { bytes }) => {
-      rows.push(cells);
-      offset = bytes;
+      batch.rows.push(cells);
+      batch.byteCount = bytes;
       return null;
     },
   });
-  return result ? undefined : offset;
+  return batch.rows.length > 0 ? batch : undefined;
 }
 
-/** A quote inside a cell is text. A line whose quote never closes is returned as one cell. */
-function parseMalformedLine(line: Buffer, options: Options): string[] {
-  return tryParse(line, { ...options, relax_quotes: true })?.[0] ?? [line.toString()];
+/**
+ * Parses one line, so that an unbalanced quote cannot absorb the records after it. A quote inside
+ * a cell is text, and a line whose quote never closes becomes a single cell.
+ */
+function parseMalformedLine(input: Buffer, options: Options): Batch {
+  const lineFeedIndex = input.indexOf(LINE_FEED);
+  const line = lineFeedIndex < 0 ? input : input.subarray(0, lineFeedIndex);
+  const cells = tryParse(line, { ...options, relax_quotes: true })?.[0] ?? [line.toString()];
+  return { rows: [cells], byteCount: line.length + 1 };
 }
 
 function tryParse(input: Buffer, options: Options): string[][] | undefined {

@@ -5,9 +5,9 @@ import { type CsvRecord, parseRecords } from './csv-records.js';
 
 const MAX_ROW_COUNT = 20_000;
 /** Bounds the work spent on blank rows, which do not count toward MAX_ROW_COUNT. */
-const MAX_RECORD_COUNT = 100_000;
-const MAX_HEADER_ROW_NUMBER = 50;
-const HEADER_SEARCH_LENGTH = 20_000;
+const MAX_ROW_NUMBER = 100_000;
+const HEADER_SEARCH_LENGTH = 4000;
+const REQUIRED_COLUMN_COUNT = 3;
 const DELIMITERS = [',', ';', '\t'];
 
 /** The header names of each field, in Goodreads and StoryGraph files. */
@@ -51,17 +51,25 @@ export function readTable(file: Uint8Array): TableRow[] {
   // Excel hides a first line such as "sep=;", so it must not count as a row.
   const text = decodeFile(file).replace(/^sep=.\r?\n/i, '');
   const header = findHeader(text.slice(0, HEADER_SEARCH_LENGTH));
-  const records = parseRecords(text, header.delimiter, MAX_RECORD_COUNT + 1);
-  const dataRecords = records.slice(header.rowNumber).filter(({ cells }) => cells.some(Boolean));
-  if (dataRecords.length > MAX_ROW_COUNT || records.length > MAX_RECORD_COUNT) {
-    throw createFileLimitError(`${MAX_ROW_COUNT.toLocaleString('en-US')} rows`);
-  }
   const lastKnownIndex = Math.max(...Object.values(header.columnIndexes));
-  return dataRecords.map(({ rowNumber, cells }) => ({
+  return listDataRecords(text, header).map(({ rowNumber, cells }) => ({
     rowNumber,
     values: mapFields((field) => cleanCell(cells[header.columnIndexes[field]] ?? '')),
     isAligned: cells.length > lastKnownIndex && !cells.slice(header.cells.length).some(Boolean),
   }));
+}
+
+function listDataRecords(text: string, header: Header): CsvRecord[] {
+  const records: CsvRecord[] = [];
+  for (const record of parseRecords(text, header.delimiter)) {
+    if (record.rowNumber > header.rowNumber && record.cells.some(Boolean)) {
+      records.push(record);
+    }
+    if (records.length > MAX_ROW_COUNT || record.rowNumber > MAX_ROW_NUMBER) {
+      throw createFileLimitError(`${MAX_ROW_COUNT.toLocaleString('en-US')} rows`);
+    }
+  }
+  return records;
 }
 
 function decodeFile(file: Uint8Array): string {
@@ -76,7 +84,10 @@ function decodeFile(file: Uint8Array): string {
 
 function findHeader(text: string): Header {
   for (const delimiter of DELIMITERS) {
-    for (const record of parseRecords(text, delimiter, MAX_HEADER_ROW_NUMBER)) {
+    for (const record of parseRecords(text, delimiter)) {
+      if (record.cells.length < REQUIRED_COLUMN_COUNT) {
+        continue;
+      }
       const keys = record.cells.map(getTitleKey);
       const columnIndexes = mapFields((field) =>
         Math.max(...HEADER_NAMES[field].map((name) => keys.indexOf(getTitleKey(name)))),
