@@ -23,7 +23,7 @@ function pickCsvFile(): Promise<PickedFile | null> {
     input.oncancel = () => resolve(null);
     input.onchange = () => {
       const file = input.files?.[0];
-      resolve(file ? { name: file.name, size: file.size, read: () => file.text() } : null);
+      resolve(file ? { name: file.name, size: file.size, read: () => file.arrayBuffer() } : null);
     };
     input.click();
   });

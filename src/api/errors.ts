@@ -16,15 +16,16 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   not_enough_candidates: "There aren't enough new books in this category for a set.",
   invalid_receipt: "The store couldn't confirm an active subscription.",
   purchase_in_use: 'This subscription belongs to another Tercet account.',
-  invalid_file: "This doesn't look like a Goodreads or StoryGraph export.",
   own_book_limit_reached: "You've reached the limit of books you can add yourself.",
   mail_unavailable: "We couldn't send the email. Try again shortly.",
   invalid_input: "Something you entered isn't valid. Check it and try again.",
 };
 
+/** The server writes the messages of these errors for readers. */
+const FILE_ERROR_CODES = ['invalid_file', 'file_too_large'];
+
 const MESSAGES_BY_STATUS: Record<number, string> = {
   401: 'Your session has ended. Sign in again.',
-  413: 'This file is too large. The limit is 10 MB and 20,000 rows.',
   429: 'Too many attempts. Wait a minute and try again.',
   503: 'Tercet is unavailable right now. Try again shortly.',
 };
@@ -33,10 +34,12 @@ export function getErrorStatus(error: unknown): number | undefined {
   return isAxiosError(error) ? error.response?.status : undefined;
 }
 
+function getErrorBody(error: unknown): ErrorBody | undefined {
+  return isAxiosError(error) ? errorBodySchema.safeParse(error.response?.data).data : undefined;
+}
+
 export function getErrorCode(error: unknown): string | undefined {
-  return isAxiosError(error)
-    ? errorBodySchema.safeParse(error.response?.data).data?.code
-    : undefined;
+  return getErrorBody(error)?.code;
 }
 
 /** True for no network, a timeout, and a 5xx from a proxy that cannot reach the API. */
@@ -54,8 +57,10 @@ export function isPermanentError(error: unknown): boolean {
 /** Returns a sentence to show to the reader. */
 export function getErrorMessage(error: unknown): string {
   if (isUnreachableError(error)) return "Can't reach Tercet. Check your connection and try again.";
+  const body = getErrorBody(error);
+  if (body && FILE_ERROR_CODES.includes(body.code)) return body.message;
   return (
-    MESSAGES_BY_CODE[getErrorCode(error) ?? ''] ??
+    MESSAGES_BY_CODE[body?.code ?? ''] ??
     MESSAGES_BY_STATUS[getErrorStatus(error) ?? 0] ??
     'Something went wrong. Try again.'
   );

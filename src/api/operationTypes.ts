@@ -19,7 +19,10 @@ type Content<Message> = Message extends { content: infer Types } ? Types[keyof T
 
 export type RouteParameters<R extends Route> = Operations[R]['parameters'];
 
-export type RequestBody<R extends Route> = Content<Operations[R]['requestBody']>;
+/** The generated types describe an uploaded file as a string. */
+export type RequestBody<R extends Route> = R extends 'post /imports'
+  ? ArrayBuffer
+  : Content<Operations[R]['requestBody']>;
 
 export type ResponseBody<R extends Route> = Content<
   Operations[R]['responses'][Exclude<keyof Operations[R]['responses'], 'default'>]

@@ -1,5 +1,6 @@
+import { useRecyclingState } from '@shopify/flash-list';
 import Trash from 'lucide-react-native/icons/trash-2';
-import { useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
 import ReanimatedSwipeable, {
@@ -30,7 +31,7 @@ export function SwipeToRemove({
   const { colors } = useTheme();
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
-  const [openItemId, setOpenItemId] = useState<string | null>(null);
+  const [isOpen, setIsOpen] = useRecyclingState(false, [itemId]);
 
   useLayoutEffect(() => {
     swipeableRef.current?.reset();
@@ -38,7 +39,7 @@ export function SwipeToRemove({
 
   function renderRemoveButton(): ReactElement {
     return (
-      <View aria-hidden={openItemId !== itemId}>
+      <View aria-hidden={!isOpen}>
         <Pressable
           accessibilityRole="button"
           accessibilityLabel={accessibilityLabel}
@@ -66,8 +67,8 @@ export function SwipeToRemove({
       ref={swipeableRef}
       overshootRight={false}
       renderRightActions={renderRemoveButton}
-      onSwipeableWillOpen={() => setOpenItemId(itemId)}
-      onSwipeableWillClose={() => setOpenItemId(null)}
+      onSwipeableWillOpen={() => setIsOpen(true)}
+      onSwipeableWillClose={() => setIsOpen(false)}
     >
       {children}
     </ReanimatedSwipeable>

@@ -41,6 +41,15 @@ export function useLibraryCount(list: ListName): number {
   return useLibraryStore((state) => countRecords(state.library, list));
 }
 
+export function useIsLibraryLoaded(): boolean {
+  return useLibraryStore((state) => state.isLoaded);
+}
+
+/** Counts a book once, even when it is both saved and read. */
+export function useLibraryBookCount(): number {
+  return useLibraryStore((state) => Object.keys(state.library).length);
+}
+
 /** How many more history entries a set needs; undefined until the Library has loaded. */
 export function useMissingHistoryCount(): number | undefined {
   return useLibraryStore(({ library, isLoaded }) =>

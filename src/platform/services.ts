@@ -15,8 +15,8 @@ export interface PickedFile {
   name: string;
   /** In bytes; null when the file's provider does not report it. */
   size: number | null;
-  /** Decodes the file as UTF-8. */
-  read(): Promise<string>;
+  /** The bytes stay undecoded, so that the server can refuse a file that is not UTF-8. */
+  read(): Promise<ArrayBuffer>;
 }
 
 /**

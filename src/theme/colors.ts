@@ -36,6 +36,8 @@ const DARK_COLORS = {
   errorText: '#F76B6C',
   errorTint: '#291214',
   star: '#F9AD26',
+  chartPrimary: '#BC88F4',
+  chartSecondary: '#36CAF1',
   shadow: '#000000A6',
 };
 
@@ -62,6 +64,8 @@ const LIGHT_COLORS: Colors = {
   errorText: '#B9232A',
   errorTint: '#FDE7E7',
   star: '#B87700',
+  chartPrimary: '#8852E0',
+  chartSecondary: '#0B93B8',
   shadow: '#1212162E',
 };
 

@@ -9,8 +9,9 @@ export class FakeApiError extends Error {
   constructor(
     readonly status: number,
     readonly code: string,
+    message = code,
   ) {
-    super(code);
+    super(message);
   }
 }
 

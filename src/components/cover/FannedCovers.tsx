@@ -8,25 +8,20 @@ import type { CoverBook, CoverDesign } from './coverDesign';
 
 const COVER_WIDTH = 84;
 
-const ILLUSTRATION_COVERS: readonly {
-  position: 'left' | 'right' | 'front';
-  book: CoverBook;
-  design: CoverDesign;
-}[] = [
+const POSITIONS = ['front', 'left', 'right'] as const;
+
+const ILLUSTRATION_COVERS: readonly { book: CoverBook; design?: CoverDesign }[] = [
   {
-    position: 'left',
+    book: createBook('Moby Dick', 'Herman Melville'),
+    design: { palette: COVER_PALETTES.lagoon, pattern: 'waves' },
+  },
+  {
     book: createBook('Emma', 'Jane Austen'),
     design: { palette: COVER_PALETTES.blush, pattern: 'quadrants' },
   },
   {
-    position: 'right',
     book: createBook('Kim', 'Rudyard Kipling'),
     design: { palette: COVER_PALETTES.mustard, pattern: 'sunburst' },
-  },
-  {
-    position: 'front',
-    book: createBook('Moby Dick', 'Herman Melville'),
-    design: { palette: COVER_PALETTES.lagoon, pattern: 'waves' },
   },
 ];
 
@@ -34,14 +29,21 @@ function createBook(title: string, author: string): CoverBook {
   return { id: title, title, authors: [author], categories: [], is_fiction: true };
 }
 
-export function FannedCovers(): ReactElement {
+/** Shows the first three `books`, the first one in front, or an illustration if there are none. */
+export function FannedCovers({ books = [] }: { books?: readonly CoverBook[] }): ReactElement {
+  const covers = books.length > 0 ? books.map((book) => ({ book })) : ILLUSTRATION_COVERS;
   return (
     <View style={styles.fan}>
-      {ILLUSTRATION_COVERS.map(({ position, book, design }) => (
-        <View key={position} style={styles[position]}>
-          <Cover book={book} design={design} width={COVER_WIDTH} hasShadow />
-        </View>
-      ))}
+      {POSITIONS.map((position, index) => {
+        const cover = covers[index];
+        return (
+          cover && (
+            <View key={position} style={styles[position]}>
+              <Cover {...cover} width={COVER_WIDTH} hasShadow />
+            </View>
+          )
+        );
+      })}
     </View>
   );
 }
@@ -50,5 +52,5 @@ const styles = StyleSheet.create({
   fan: { alignItems: 'center', width: 240, height: 148 },
   left: { position: 'absolute', top: 12, left: 12, transform: [{ rotate: '-11deg' }] },
   right: { position: 'absolute', top: 12, right: 12, transform: [{ rotate: '11deg' }] },
-  front: { position: 'absolute', top: 0 },
+  front: { position: 'absolute', top: 0, zIndex: 1 },
 });

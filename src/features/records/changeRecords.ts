@@ -3,6 +3,7 @@ import { findSetItem, getActiveSet, updateActiveSet } from '@/api/hooks/useActiv
 import { getSession } from '@/auth/sessionStore';
 import { showToast } from '@/components/toast/toastStore';
 import { trackEvent } from '@/features/analytics/analytics';
+import { SLOTS } from '@/features/sets/slots';
 import { getBookRecords } from '@/offline/libraryStore';
 import { LIST_NAMES, type Change, type ListName } from '@/offline/libraryWrite';
 import { enqueueWrite } from '@/offline/writeSync';
@@ -15,13 +16,11 @@ const EVENT_NAMES: Record<ListName, EventName> = {
   dismissed: 'book_dismissed',
 };
 
-const LIST_LABELS: Record<ListName, string> = {
+export const LIST_LABELS: Record<ListName, string> = {
   history: 'Read',
   saved: 'Saved',
   dismissed: 'Dismissed',
 };
-
-const SLOT_ORDER = ['taste', 'popular', 'acclaimed'];
 
 /** Applies `change` without a toast. The result restores every record that the change altered. */
 export function changeRecords(book: BookSummary, change: Change): Undo {
@@ -45,13 +44,16 @@ export function changeRecords(book: BookSummary, change: Change): Undo {
   };
 }
 
-/** Applies `change`, and offers Undo for a removal or a dismissal. */
+/** Applies `change`, and offers Undo for a removal, a dismissal or an addition from Search. */
 export function changeRecordsWithToast(book: BookSummary, change: Change): void {
+  const wasRead = getBookRecords(book.id).history !== null;
   const action = { label: 'Undo', onPress: changeRecords(book, change) };
   if (change.action === 'delete') {
     showToast({ message: `Removed “${book.title}” from ${LIST_LABELS[change.list]}`, action });
   } else if (change.list === 'dismissed') {
     showToast({ message: `Dismissed “${book.title}”`, action });
+  } else if (change.list === 'history' && change.source === 'search' && !wasRead) {
+    showToast({ message: `Added “${book.title}” to Read`, action });
   }
 }
 
@@ -76,7 +78,7 @@ function restoreSetItem({ set, item }: NonNullable<ReturnType<typeof findSetItem
   const current = getActiveSet(set.category);
   if (current?.id !== set.id) return;
   const items = [...current.items.filter(({ slot }) => slot !== item.slot), item].sort(
-    (a, b) => SLOT_ORDER.indexOf(a.slot) - SLOT_ORDER.indexOf(b.slot),
+    (a, b) => SLOTS.indexOf(a.slot) - SLOTS.indexOf(b.slot),
   );
   updateActiveSet(set.category, (active) => ({ ...active, set: { ...current, items } }));
 }

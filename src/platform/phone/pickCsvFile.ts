@@ -1,5 +1,4 @@
 import { errorCodes, isErrorWithCode, pick, types } from '@react-native-documents/picker';
-import { FileSystem } from 'react-native-file-access';
 
 import type { PickedFile } from '../services';
 
@@ -9,7 +8,7 @@ const CSV_TYPES = [types.csv, types.plainText, types.xls].flat();
 export async function pickCsvFile(): Promise<PickedFile | null> {
   try {
     const [{ name, size, uri }] = await pick({ type: CSV_TYPES });
-    return { name: name ?? 'CSV file', size, read: () => FileSystem.readFile(uri) };
+    return { name: name ?? 'CSV file', size, read: async () => (await fetch(uri)).arrayBuffer() };
   } catch (error) {
     if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
       return null;

@@ -9,7 +9,7 @@ import { shareFile, shareText } from '@/platform/phone/sharing';
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 jest.mock('react-native-file-access', () => ({
   Dirs: { CacheDir: '/cache' },
-  FileSystem: { readFile: jest.fn(), writeFile: jest.fn() },
+  FileSystem: { writeFile: jest.fn() },
 }));
 jest.mock('@react-native-documents/picker', () => ({
   pick: jest.fn(),
@@ -39,18 +39,20 @@ test('shareFile shares the contents as a file in the cache', async () => {
 
 describe('pickCsvFile', () => {
   beforeEach(() => {
+    jest.spyOn(globalThis, 'fetch').mockResolvedValue(new Response(Uint8Array.of(0xc9, 0x6d)));
     jest.mocked(pick).mockResolvedValue([{ name: 'a.csv', size: 12, uri: 'content://a' }] as never);
   });
 
   test('reports the size without reading the file', async () => {
     expect(await pickCsvFile()).toMatchObject({ name: 'a.csv', size: 12 });
-    expect(FileSystem.readFile).not.toHaveBeenCalled();
+    expect(fetch).not.toHaveBeenCalled();
   });
 
-  test('reads the picked URI on request', async () => {
-    await (await pickCsvFile())?.read();
+  test('reads the undecoded bytes of the picked URI on request', async () => {
+    const contents = await (await pickCsvFile())!.read();
 
-    expect(FileSystem.readFile).toHaveBeenCalledWith('content://a');
+    expect(fetch).toHaveBeenCalledWith('content://a');
+    expect([...new Uint8Array(contents)]).toEqual([0xc9, 0x6d]);
   });
 
   test('returns null when the picker is closed', async () => {

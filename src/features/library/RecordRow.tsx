@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import { format } from 'date-fns/format';
+import { memo, type ReactElement } from 'react';
+
+import type { BookSummary } from '@/api/generated/schema';
+import { BookRow } from '@/components/BookRow';
+
+import { getFinishDate, getRecordDate, type BookItem, type ListRecord } from './groupByMonth';
+
+interface RecordRowProps extends BookItem {
+  hasYear: boolean;
+  onRemove?: (book: BookSummary) => void;
+}
+
+export const RecordRow = memo(function RecordRow({
+  book,
+  record,
+  hasYear,
+  onRemove,
+}: RecordRowProps): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <BookRow
+      book={book}
+      rating={'rating' in record ? record.rating : null}
+      metadata={formatMetadata(record, hasYear)}
+      onPress={() => navigation.navigate('BookDetail', { bookId: book.id })}
+      onRemove={onRemove && (() => onRemove(book))}
+    />
+  );
+});
+
+function formatMetadata(record: ListRecord, hasYear: boolean): string {
+  const date = format(getRecordDate(record), hasYear ? 'd MMM yyyy' : 'd MMM');
+  if (!('kind' in record)) return date;
+  const dateLabel = getFinishDate(record) ? date : `Added ${date}`;
+  return record.kind === 'loved' ? `Loved · ${dateLabel}` : dateLabel;
+}

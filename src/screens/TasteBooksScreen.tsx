@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+
+import { NavigationBar } from '@/components/NavigationBar';
+import { Screen } from '@/components/Screen';
+import { useHeaderCollapse } from '@/components/useHeaderCollapse';
+import { TasteBookList } from '@/features/taste/TasteBookList';
+import { TASTE_HERO_HEIGHT } from '@/features/taste/TasteHero';
+import type { RootScreenProps } from '@/navigation/types';
+
+export function TasteBooksScreen({
+  navigation,
+  route,
+}: RootScreenProps<'TasteBooks'>): ReactElement {
+  const { isCollapsed, onScroll } = useHeaderCollapse(TASTE_HERO_HEIGHT);
+  return (
+    <Screen>
+      <NavigationBar
+        title={isCollapsed ? route.params.name : undefined}
+        isCollapsed={isCollapsed}
+        onBack={() => navigation.goBack()}
+      />
+      <TasteBookList tasteKey={route.params} onScroll={onScroll} />
+    </Screen>
+  );
+}
