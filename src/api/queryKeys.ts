@@ -13,5 +13,5 @@ export const queryKeys = {
   similarBooks: (bookId: string) => ['similarBooks', bookId] as const,
   searches: ['search'],
   search: (query: string, by: string) => ['search', by, query] as const,
-  burst: (category: Category) => ['burst', category] as const,
+  burst: (query: Record<string, string>) => ['burst', query] as const,
 } as const;

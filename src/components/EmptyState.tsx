@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/theme/tokens';
 
 import { Button } from './Button';
+import type { CoverBook } from './cover/coverDesign';
 import { FannedCovers } from './cover/FannedCovers';
 import { IconTile, type Tone } from './IconTile';
 import { Text } from './Text';
@@ -13,6 +14,8 @@ interface EmptyStateProps {
   /** Without an icon, the illustration is three fanned covers. */
   icon?: LucideIcon;
   tone?: Tone;
+  /** The covers to fan in place of the illustration's. */
+  books?: readonly CoverBook[];
   title: string;
   message: string;
   action?: { label: string; onPress: () => void; icon?: LucideIcon; isLoading?: boolean };
@@ -23,6 +26,7 @@ interface EmptyStateProps {
 export function EmptyState({
   icon,
   tone,
+  books,
   title,
   message,
   action,
@@ -30,7 +34,7 @@ export function EmptyState({
 }: EmptyStateProps): ReactElement {
   return (
     <View style={styles.container}>
-      {icon ? <IconTile icon={icon} tone={tone} size="large" /> : <FannedCovers />}
+      {icon ? <IconTile icon={icon} tone={tone} size="large" /> : <FannedCovers books={books} />}
       <View style={styles.text}>
         <Text role="heading" variant="title" align="center">
           {title}

@@ -9,3 +9,7 @@ export const CATEGORY_SEGMENTS = (['fiction', 'nonfiction'] as const).map((value
   value,
   label: CATEGORY_LABELS[value],
 }));
+
+export function getOtherCategory(category: Category): Category {
+  return category === 'fiction' ? 'nonfiction' : 'fiction';
+}

@@ -2,7 +2,6 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Category } from '@/api/generated/schema';
-import type { SearchField } from '@/api/hooks/useBookSearch';
 
 /* eslint-disable @typescript-eslint/consistent-type-definitions -- React Navigation requires type aliases. */
 export type LibraryTabParamList = {
@@ -12,8 +11,8 @@ export type LibraryTabParamList = {
 };
 
 export type TabParamList = {
-  Tonight: undefined;
-  Search: { query?: string; by?: SearchField } | undefined;
+  Tonight: { category?: Category } | undefined;
+  Search: undefined;
   Library: NavigatorScreenParams<LibraryTabParamList> | undefined;
   Settings: undefined;
 };
@@ -27,6 +26,7 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Burst: { category?: Category } | undefined;
   BookDetail: { bookId: string };
+  AuthorSearch: { author: string };
   Paywall: undefined;
   Import: undefined;
   Taste: undefined;

@@ -1,40 +1,39 @@
-import { noop, useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import { noop, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
+import { isSignedIn } from '@/auth/sessionStore';
 import { flushWrites } from '@/offline/writeSync';
 
 import { request } from '../client';
-import type { Book, Category } from '../generated/schema';
+import type { BookList, Category } from '../generated/schema';
 import { queryKeys } from '../queryKeys';
 
-const MAX_ID_COUNT = 60;
+/** The API's limit for each of `skippedIds` and `excludedIds`. */
+export const MAX_BURST_ID_COUNT = 60;
 
-/**
- * Deals cards once per mount; `fetchNextPage` appends more. `skippedIds` holds the books skipped
- * in earlier sessions, oldest first.
- */
-export function useBurstCards(
-  category: Category,
-  skippedIds: string[],
-): UseInfiniteQueryResult<Book[]> {
-  return useInfiniteQuery({
-    queryKey: queryKeys.burst(category),
-    queryFn: async ({ pageParam, signal }) => {
-      // The server omits only the books whose records it has received.
-      await flushWrites().catch(noop);
-      const query = { category, skipped: joinIds(skippedIds), excluded: pageParam };
-      return request('get /burst', { query, signal });
-    },
-    initialPageParam: '',
-    getNextPageParam: (lastPage, pages) =>
-      lastPage.items.length > 0
-        ? joinIds(pages.flatMap(({ items }) => items.map(({ id }) => id)))
-        : null,
-    select: ({ pages }) => pages.flatMap(({ items }) => items),
-    staleTime: 'static',
-    gcTime: 0,
-  });
+interface BurstCardsOptions {
+  category: Category;
+  skippedIds: string[];
+  excludedIds: string[];
+  isEnabled: boolean;
 }
 
-function joinIds(ids: string[]): string {
-  return ids.slice(-MAX_ID_COUNT).join(',');
+/** The next cards. A change of options cancels the request in flight and sends another. */
+export function useBurstCards({
+  category,
+  skippedIds,
+  excludedIds,
+  isEnabled,
+}: BurstCardsOptions): UseQueryResult<BookList> {
+  const query = { category, skipped: skippedIds.join(), excluded: excludedIds.join() };
+  return useQuery({
+    queryKey: queryKeys.burst(query),
+    enabled: () => isEnabled && isSignedIn(),
+    queryFn: async ({ signal }) => {
+      // The server adapts only to the answers that it has received.
+      await flushWrites().catch(noop);
+      return request('get /burst', { query, signal });
+    },
+    staleTime: Infinity,
+    gcTime: 0,
+  });
 }

@@ -7,9 +7,12 @@ import { profileQuery } from '@/api/hooks/useAccount';
 import { queryClient } from '@/api/queryClient';
 import { isSignedIn, subscribeToSessionChange, useSessionStore } from '@/auth/sessionStore';
 import { hideToast, showToast } from '@/components/toast/toastStore';
+import { clearDrafts } from '@/features/addBook/addBookDraft';
 import { startAnalytics, trackEvent, useAnalyticsStore } from '@/features/analytics/analytics';
+import { clearSkippedBooks, useSkippedBooksStore } from '@/features/burst/skippedBooksStore';
 import { startPurchaseVerification } from '@/features/premium/verifyPurchases';
 import { completePendingAction } from '@/features/records/completePendingAction';
+import { clearRecentSearches, useRecentSearchStore } from '@/features/search/recentSearchStore';
 import { combineCleanups, type Cleanup } from '@/lib/combineCleanups';
 import { restoreCache, startCachePersistence } from '@/offline/cachePersistence';
 import { startConnectivity } from '@/offline/connectivity';
@@ -46,6 +49,8 @@ async function restoreState(): Promise<void> {
     useSessionStore.persist.rehydrate(),
     useWriteQueueStore.persist.rehydrate(),
     useAnalyticsStore.persist.rehydrate(),
+    useSkippedBooksStore.persist.rehydrate(),
+    useRecentSearchStore.persist.rehydrate(),
   ]);
   await restoreCache();
 }
@@ -73,6 +78,9 @@ function startBackgroundWork(services: PlatformServices): Cleanup {
 function handleSessionChange(): void {
   // A toast can name a book of the previous account.
   hideToast();
+  clearSkippedBooks();
+  clearRecentSearches();
+  clearDrafts();
   if (isSignedIn()) trackEvent('signed_in');
   void completePendingAction();
 }

@@ -1,0 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/Button';
+
+export function ImportOffer({ size }: { size?: 'small' }): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Button
+      variant="ghost"
+      size={size}
+      label="Import your library"
+      onPress={() => navigation.navigate('Import')}
+    />
+  );
+}

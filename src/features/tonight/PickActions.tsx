@@ -1,0 +1,94 @@
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
+import Check from 'lucide-react-native/icons/check';
+import Heart from 'lucide-react-native/icons/heart';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { Book, BookRecords } from '@/api/generated/schema';
+import { Button } from '@/components/Button';
+import { Text } from '@/components/Text';
+import { useBookActions } from '@/features/records/useBookActions';
+import { createStyles } from '@/theme/createStyles';
+import { useTheme } from '@/theme/ThemeProvider';
+import { radii, sizes, spacing } from '@/theme/tokens';
+
+import { ACTION_ROW_HEIGHT, useCardLayout } from './useCardLayout';
+
+interface PickActionsProps {
+  book: Book;
+  records: BookRecords;
+  onOpen: () => void;
+}
+
+export function PickActions({ book, records, onOpen }: PickActionsProps): ReactElement {
+  const styles = useStyles();
+  const { hasDismissIcon } = useCardLayout();
+  const { save, remove, dismiss } = useBookActions();
+  const saveLabel = records.saved ? 'Saved' : 'Save';
+
+  return (
+    <View style={styles.row}>
+      <Button
+        size="small"
+        variant={records.saved ? 'selected' : 'secondary'}
+        icon={records.saved ? BookmarkCheck : Bookmark}
+        label={saveLabel}
+        accessibilityLabel={`${saveLabel} ${book.title}`}
+        onPress={() => (records.saved ? remove(book, 'saved') : save(book))}
+        style={styles.button}
+      />
+      {records.history ? (
+        <ReadStatus isLoved={records.history.kind === 'loved'} />
+      ) : (
+        <Button
+          size="small"
+          variant="secondary"
+          icon={hasDismissIcon ? X : undefined}
+          label="Dismiss"
+          accessibilityLabel={`Dismiss ${book.title}`}
+          onPress={() => dismiss(book)}
+          style={styles.button}
+        />
+      )}
+      <Button
+        size="small"
+        variant="ghost"
+        label="Open"
+        accessibilityLabel={`Open ${book.title}`}
+        onPress={onOpen}
+        style={styles.open}
+      />
+    </View>
+  );
+}
+
+function ReadStatus({ isLoved }: { isLoved: boolean }): ReactElement {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const Icon = isLoved ? Heart : Check;
+  return (
+    <View style={styles.status}>
+      <Icon size={sizes.iconSmall} color={colors.successText} />
+      <Text variant="smallMedium" color="successText">
+        {isLoved ? 'Loved' : 'Read'}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginRight: -spacing.xs },
+  button: { paddingHorizontal: spacing.sm },
+  open: { minWidth: sizes.touchTarget, marginLeft: 'auto', paddingHorizontal: spacing.xs },
+  status: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: ACTION_ROW_HEIGHT,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.field,
+    backgroundColor: colors.successTint,
+  },
+}));

@@ -1,0 +1,39 @@
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import { COVER_HEIGHT_RATIO } from '@/components/cover/Cover';
+import { spacing } from '@/theme/tokens';
+
+export const ACTION_ROW_HEIGHT = 40;
+
+const MIN_INLINE_ACTIONS_WIDTH = 370;
+const MIN_ACTION_ICONS_WIDTH = 390;
+const MIN_LARGE_COVER_WIDTH = 410;
+const MAX_FIXED_HEIGHT_FONT_SCALE = 1.05;
+
+export interface CardLayout {
+  coverWidth: number;
+  /** Shared by every state of a slot, so that replacing one card does not move the others. */
+  contentHeight: number;
+  /** The actions have a row of their own below the cover. */
+  isStacked: boolean;
+  hasDismissIcon: boolean;
+  /** The card grows with its text instead of truncating it. */
+  hasLargeText: boolean;
+}
+
+export function useCardLayout(): CardLayout {
+  const { width } = useSafeAreaFrame();
+  const hasLargeText = useWindowDimensions().fontScale > MAX_FIXED_HEIGHT_FONT_SCALE;
+  const isStacked = hasLargeText || width < MIN_INLINE_ACTIONS_WIDTH;
+  const inlineCoverWidth = width < MIN_LARGE_COVER_WIDTH ? 94 : 104;
+  const coverWidth = isStacked ? 76 : inlineCoverWidth;
+  const actionsHeight = isStacked ? spacing.sm + ACTION_ROW_HEIGHT : 0;
+  return {
+    coverWidth,
+    contentHeight: coverWidth * COVER_HEIGHT_RATIO + actionsHeight,
+    isStacked,
+    hasDismissIcon: isStacked || width >= MIN_ACTION_ICONS_WIDTH,
+    hasLargeText,
+  };
+}
