@@ -12,14 +12,13 @@ const LETTER_EQUIVALENTS: Record<string, string> = {
   ß: 'ss',
   þ: 'th',
 };
-const NAME_AFFIXES = new Set(['jr', 'sr', 'ii', 'iii', 'phd', 'md', 'dr', 'sir']);
 const SERIES_SUFFIX = /\s*\(([^()]*#\s?-?\d[^()]*)\)\s*$/;
 const SUBTITLE_SEPARATOR =
   /\s*:\s+|[,;] or,? | or, |, the | [-–—] | \(|,? and other |,? \d{4}[-–]\d{4}$/i;
 
 /** A subtitle that names an adaptation, a companion or a part, and so a different work. */
 const DERIVED_WORK_SUBTITLE =
-  /\b(graphic novel|manga|screenplay|companion|workbook|cookbook|coloring|study guide|summary|sequel|prequel|novella|short story|box(ed)? set|trilogy|young readers|(vol(ume)?|part|book)\.? (\d+|[ivx]+|two|three|four|five))\b/i;
+  /\b(graphic (novel|history|adaptation|edition)|comic book|marvel illustrated|adaptation|manga|screenplay|companion|workbook|cookbook|coloring|study guide|summary|sequel|prequel|novella|short story|box(ed)? set|trilogy|young readers|(vol(ume)?|part|book)\.? (\d+|[ivx]+|two|three|four|five))\b/i;
 
 export function collapseWhitespace(text: string): string {
   return text.replace(/\s+/g, ' ').trim();
@@ -63,13 +62,6 @@ export function getTitleKey(title: string): string {
     .replace(/^(the|an|a) /, '')
     .replace(/\bvol(ume)? 0?/, 'vol')
     .replaceAll(' ', '');
-}
-
-/** Returns the normalized words of `name`, without affixes such as "Jr.". */
-export function getNameParts(name: string): string[] {
-  const parts = normalizeText(name).split(' ');
-  const significantParts = parts.filter((part) => !NAME_AFFIXES.has(part));
-  return significantParts.length > 0 ? significantParts : parts;
 }
 
 /** Returns a key that is equal for "J.K. Rowling", "JK Rowling" and "J. K. Rowling". */

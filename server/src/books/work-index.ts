@@ -1,12 +1,5 @@
-import getEditDistance from 'damerau-levenshtein';
-
-import {
-  getAuthorKey,
-  getNameParts,
-  getTitleKey,
-  splitSeriesSuffix,
-  splitSubtitle,
-} from './book-text.js';
+import { type AuthorName, isSameAuthor, parseAuthorName } from './author-name.js';
+import { getTitleKey, splitSeriesSuffix, splitSubtitle } from './book-text.js';
 
 export interface Work {
   title: string;
@@ -26,17 +19,17 @@ interface TitleVariant {
 }
 
 const SUBTITLE_DISTANCE = 2;
-const MIN_TRANSLITERATED_LENGTH = 7;
 
 /** Finds the records of a work by title and author. Both must agree. */
 export class WorkIndex<T extends Work> {
-  private readonly entriesByKey = new Map<string, WorkMatch<T>[]>();
+  private readonly entriesByKey = new Map<string, (WorkMatch<T> & { names: AuthorName[] })[]>();
 
   constructor(works: Iterable<T>) {
     for (const work of works) {
+      const names = work.authors.map(parseAuthorName);
       for (const { key, distance } of getTitleVariants(work)) {
         const entries = this.entriesByKey.get(key) ?? [];
-        entries.push({ work, distance });
+        entries.push({ work, distance, names });
         this.entriesByKey.set(key, entries);
       }
     }
@@ -44,12 +37,13 @@ export class WorkIndex<T extends Work> {
 
   /** Returns the matches of `query`, closest first. Titles may carry a series suffix. */
   findMatches(query: Work): WorkMatch<T>[] {
+    const queryNames = query.authors.map(parseAuthorName);
     const distances = new Map<T, number>();
     for (const variant of getTitleVariants(query)) {
-      for (const { work, distance } of this.entriesByKey.get(variant.key) ?? []) {
+      for (const { work, distance, names } of this.entriesByKey.get(variant.key) ?? []) {
         // "Batman: Hush" and "Batman: Year One" share only a main title.
         const hasTwoSubtitles = Math.min(distance, variant.distance) === SUBTITLE_DISTANCE;
-        if (!hasTwoSubtitles && hasCommonAuthor(work, query)) {
+        if (!hasTwoSubtitles && hasCommonAuthor(names, queryNames)) {
           const matchDistance = Math.max(distance, variant.distance);
           distances.set(work, Math.min(matchDistance, distances.get(work) ?? Infinity));
         }
@@ -61,39 +55,8 @@ export class WorkIndex<T extends Work> {
   }
 }
 
-/** Tolerates initials, middle names, the order of names and one letter of transliteration. */
-export function isSameAuthor(leftName: string, rightName: string): boolean {
-  const left = getNameParts(leftName);
-  const right = getNameParts(rightName);
-  if (
-    getAuthorKey(leftName) === getAuthorKey(rightName) ||
-    containsName(left, right) ||
-    containsName(right, left)
-  ) {
-    return true;
-  }
-  const [leftGivenName = '', rightGivenName = ''] = [left[0], right[0]];
-  return (
-    (leftGivenName.startsWith(rightGivenName) || rightGivenName.startsWith(leftGivenName)) &&
-    isSameSurname(left.at(-1) ?? '', right.at(-1) ?? '')
-  );
-}
-
-/** "Miguel de Cervantes Saavedra" contains "Miguel de Cervantes", and "Liu Cixin" "Cixin Liu". */
-function containsName(parts: readonly string[], otherParts: readonly string[]): boolean {
-  const words = otherParts.filter((part) => part.length > 1);
-  return words.length >= 2 && otherParts.every((part) => parts.includes(part));
-}
-
-function isSameSurname(left: string, right: string): boolean {
-  return (
-    left === right ||
-    (left.length >= MIN_TRANSLITERATED_LENGTH && getEditDistance(left, right).steps === 1)
-  );
-}
-
-function hasCommonAuthor(left: Work, right: Work): boolean {
-  return left.authors.some((name) => right.authors.some((other) => isSameAuthor(name, other)));
+function hasCommonAuthor(names: readonly AuthorName[], otherNames: readonly AuthorName[]): boolean {
+  return names.some((name) => otherNames.some((other) => isSameAuthor(name, other)));
 }
 
 function getTitleVariants(work: Work): TitleVariant[] {

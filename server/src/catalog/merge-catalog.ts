@@ -1,6 +1,6 @@
+import { isSameAuthor, parseAuthorName } from '../books/author-name.js';
 import { getAuthorKey, getTitleKey } from '../books/book-text.js';
 import { buildInfoLink } from '../books/info-link.js';
-import { isSameAuthor } from '../books/work-index.js';
 import type { CatalogBook } from './catalog-book.js';
 import { type BookPairs, pairBooks } from './pair-books.js';
 
@@ -42,7 +42,7 @@ function mapAuthorNames(
     const hasSoleAuthor = imported.authors.length === 1 && bundled.authors.length === 1;
     for (const name of imported.authors) {
       const bundledName = bundled.authors.find(
-        (other) => hasSoleAuthor || isSameAuthor(name, other),
+        (other) => hasSoleAuthor || isSameAuthor(parseAuthorName(name), parseAuthorName(other)),
       );
       if (bundledName) {
         names.set(getAuthorKey(name), bundledName);

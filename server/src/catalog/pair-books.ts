@@ -1,6 +1,7 @@
 import getEditDistance from 'damerau-levenshtein';
 
-import { getNameParts, getTitleKey, splitSubtitle } from '../books/book-text.js';
+import { parseAuthorName } from '../books/author-name.js';
+import { getTitleKey, splitSubtitle } from '../books/book-text.js';
 import { WorkIndex, type WorkMatch } from '../books/work-index.js';
 import type { CatalogBook } from './catalog-book.js';
 
@@ -68,7 +69,7 @@ function createMatcher(
 }
 
 function getSurnames(book: CatalogBook): string[] {
-  return book.authors.map((name) => getNameParts(name).at(-1) ?? name);
+  return book.authors.map((name) => parseAuthorName(name).surname);
 }
 
 /** With surname and year equal, "Ivan Ilych" is "Ivan Ilyich" and "Jim" may be "James". */

@@ -54,10 +54,10 @@ export async function createTemporaryDirectory() {
 export async function writeGoodbooks(works: WorkFixture[]) {
   const directory = await createTemporaryDirectory();
   const header =
-    'book_id,goodreads_book_id,isbn13,original_publication_year,original_title,title,average_rating,work_ratings_count';
+    'book_id,goodreads_book_id,isbn13,authors,original_publication_year,original_title,title,average_rating,work_ratings_count';
   const rows = works.map(
-    ({ title, originalTitle = '', year = 2001 }, index) =>
-      `${index + 1},${index + 101},9.78e+12,${year}.0,"${originalTitle}","${title}",4.26,${12_345 - index}`,
+    ({ title, originalTitle = '', year = 2001, contributors }, index) =>
+      `${index + 1},${index + 101},9.78e+12,${contributors?.[0]?.[0] ?? 'Mara Venn'},${year}.0,"${originalTitle}","${title}",4.26,${12_345 - index}`,
   );
   await writeFile(join(directory, 'books.csv'), [header, ...rows, ''].join('\n'));
 

@@ -59,6 +59,11 @@ export function getTranspositionPatterns(key: string): string[] {
   });
 }
 
+/** A typo spoils a smaller share of a long key's trigrams, and a higher threshold is faster. */
+export function getMinSimilarity(key: string): number {
+  return Math.min(Math.max(key.length * 0.035, 0.4), 0.6);
+}
+
 function removeArticle(key: string): string {
   return key.replace(/^(the|an|a) /, '');
 }

@@ -5,7 +5,12 @@ import { Database } from '../../database/database.js';
 import { type BookRow, books } from '../../database/tables/books.js';
 import { isVisibleTo } from '../book-visibility.js';
 import type { SearchQuery } from '../books.schemas.js';
-import { getRankingBonuses, getTranspositionPatterns, getWordPatterns } from './search-patterns.js';
+import {
+  getMinSimilarity,
+  getRankingBonuses,
+  getTranspositionPatterns,
+  getWordPatterns,
+} from './search-patterns.js';
 import type { TypoCandidate } from './typo-ranking.js';
 
 export interface SearchScope {
@@ -23,7 +28,6 @@ const TEXT_COLUMNS = { title: books.title, author: sql`array_to_string(${books.a
 const NORMALIZERS = { title: sql`normalize_search_text`, author: sql`normalize_search_name` };
 const POPULARITY = sql<number>`ln(coalesce(${books.ratings_count}, 0) + 1.0::float8)`;
 
-const MIN_TRIGRAM_SIMILARITY = 0.4;
 const MAX_TYPO_CANDIDATE_COUNT = 100;
 
 @Injectable()
@@ -81,7 +85,7 @@ export class SearchRepository {
     const transpositions = getTranspositionPatterns(key).map((pattern) => like(column, pattern));
     return this.database.runInTransaction(async () => {
       await this.database.client.execute(
-        sql`SELECT set_config('pg_trgm.word_similarity_threshold', ${MIN_TRIGRAM_SIMILARITY}, true)`,
+        sql`SELECT set_config('pg_trgm.word_similarity_threshold', ${getMinSimilarity(key)}, true)`,
       );
       return this.database.client
         .select({ id: books.id, key: sql<string>`${column}`, popularity: POPULARITY })

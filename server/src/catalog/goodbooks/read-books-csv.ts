@@ -1,4 +1,5 @@
 import { createReadStream } from 'node:fs';
+import { Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 
 import { parse } from 'csv-parse';
@@ -14,6 +15,7 @@ const csvBookSchema = z.object({
   goodreads_book_id: z.string().regex(/^\d+$/),
   title: textSchema.trim().min(1),
   original_title: textSchema,
+  authors: z.string(),
   original_publication_year: z
     .literal('')
     .transform(() => null)
@@ -25,13 +27,22 @@ export type CsvBook = z.infer<typeof csvBookSchema>;
 
 export async function readBooksCsv(path: string): Promise<CsvBook[]> {
   const rows: CsvBook[] = [];
-  const parser = parse({ columns: true, bom: true, skip_empty_lines: true });
-  try {
-    await pipeline(createReadStream(path), parser, async (records: AsyncIterable<unknown>) => {
-      for await (const record of records) {
-        rows.push(csvBookSchema.parse(record));
+  const validator = new Writable({
+    objectMode: true,
+    write: (record: unknown, _encoding, callback) => {
+      const result = csvBookSchema.safeParse(record);
+      if (result.success) {
+        rows.push(result.data);
       }
-    });
+      callback(result.error);
+    },
+  });
+  try {
+    await pipeline(
+      createReadStream(path),
+      parse({ columns: true, bom: true, skip_empty_lines: true }),
+      validator,
+    );
   } catch (error) {
     throw createSourceError(
       error instanceof z.ZodError ? `${path}, row ${rows.length + 1}` : path,

@@ -1,5 +1,4 @@
-import { getNameParts } from '../../books/book-text.js';
-import { isSameAuthor } from '../../books/work-index.js';
+import { isSameAuthor, parseAuthorName } from '../../books/author-name.js';
 import type { GoodbooksWork } from './read-works.js';
 
 const AUTHOR_ROLE = /^$|author|^writer|pseudonym|pen name|alias|^story|^text|^script|^with$/i;
@@ -30,12 +29,13 @@ export function selectAuthors(work: GoodbooksWork, nonAuthors: ReadonlySet<strin
   ).map(({ name }) => name);
 
   const isOldWork = (work.original_publication_year ?? Infinity) < MIN_COAUTHORED_YEAR;
+  const firstAuthor = parseAuthorName(firstName);
   const coauthors = otherNames.filter(
     (name) =>
       !nonAuthors.has(name) &&
-      !isSameAuthor(name, firstName) &&
+      !isSameAuthor(parseAuthorName(name), firstAuthor) &&
       isLatinScript(name) === isLatinScript(firstName) &&
-      (!isOldWork || getNameParts(name).at(-1) === getNameParts(firstName).at(-1)),
+      (!isOldWork || parseAuthorName(name).surname === firstAuthor.surname),
   );
   return [...new Set([firstName, ...coauthors])].slice(0, MAX_AUTHOR_COUNT).map(spaceInitials);
 }
