@@ -24,6 +24,8 @@ interface IconButtonProps {
   variant?: IconButtonVariant;
   size?: 'medium' | 'large';
   color?: TextColor;
+  /** Fills the icon's outline, for the active state of a toggle. */
+  isFilled?: boolean;
   isDisabled?: boolean;
 }
 
@@ -34,6 +36,7 @@ export function IconButton({
   variant = 'secondary',
   size = 'medium',
   color = ICON_COLORS[variant],
+  isFilled = false,
   isDisabled = false,
 }: IconButtonProps): ReactElement {
   const { colors } = useTheme();
@@ -52,7 +55,11 @@ export function IconButton({
         isDisabled && styles.disabled,
       ]}
     >
-      <Icon size={size === 'large' ? sizes.iconLarge : sizes.icon} color={colors[color]} />
+      <Icon
+        size={size === 'large' ? sizes.iconLarge : sizes.icon}
+        color={colors[color]}
+        fill={isFilled ? colors[color] : 'none'}
+      />
     </Pressable>
   );
 }

@@ -17,9 +17,11 @@ import { findSetItem } from './useActiveSet';
 
 const CATALOG_STALE_TIME_MS = 60 * 60_000;
 
+/** A copy from the Library has no `description` until the book's own query succeeds. */
+export type CachedBook = BookSummary & Partial<Book>;
+
 interface BookResult {
-  /** The best copy at hand. One from the Library has no `description` until `query` succeeds. */
-  book: (BookSummary & Partial<Book>) | undefined;
+  book: CachedBook | undefined;
   query: UseQueryResult<Book>;
 }
 

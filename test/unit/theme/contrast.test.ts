@@ -1,19 +1,6 @@
 import { COLORS, SLOT_COLORS } from '@/theme/colors';
+import { getContrastRatio } from '@/theme/contrast';
 import { COVER_PALETTES } from '@/theme/coverPalettes';
-
-function getLuminance(hexColor: string) {
-  return [0.2126, 0.7152, 0.0722].reduce((sum, weight, index) => {
-    const channel = parseInt(hexColor.slice(1 + index * 2, 3 + index * 2), 16) / 255;
-    return (
-      sum + weight * (channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4)
-    );
-  }, 0);
-}
-
-function getContrastRatio(foreground: string, background: string) {
-  const luminances = [getLuminance(foreground), getLuminance(background)];
-  return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
-}
 
 const SURFACES = ['background', 'card', 'raised', 'pressed', 'field', 'track'] as const;
 

@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+
+import { useSimilarBooks } from '@/api/hooks/useBook';
+import { Cover, COVER_HEIGHT_RATIO } from '@/components/cover/Cover';
+import { SectionLabel } from '@/components/SectionLabel';
+import { Skeleton } from '@/components/Skeleton';
+import { Text } from '@/components/Text';
+import { formatAuthors } from '@/lib/formatAuthors';
+import type { RootScreenProps } from '@/navigation/types';
+import { opacities, radii, spacing } from '@/theme/tokens';
+
+const COVER_WIDTH = 96;
+const SKELETON_KEYS = [1, 2, 3, 4];
+
+/** Renders nothing if the list is empty or fails to load. */
+export function SimilarBooks({ bookId }: { bookId: string }): ReactElement | null {
+  const navigation = useNavigation<RootScreenProps<'BookDetail'>['navigation']>();
+  const { data: books, isPending } = useSimilarBooks(bookId);
+  if (!isPending && !books?.length) return null;
+
+  return (
+    <View style={styles.section}>
+      <SectionLabel>More like this</SectionLabel>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.scrollView}
+        contentContainerStyle={styles.books}
+      >
+        {isPending &&
+          SKELETON_KEYS.map((key) => (
+            <Skeleton
+              key={key}
+              width={COVER_WIDTH}
+              height={COVER_WIDTH * COVER_HEIGHT_RATIO}
+              radius={radii.cover}
+            />
+          ))}
+        {books?.map((book) => (
+          <Pressable
+            key={book.id}
+            role="button"
+            aria-label={`${book.title} by ${formatAuthors(book.authors)}`}
+            onPress={() => navigation.push('BookDetail', { bookId: book.id })}
+            style={({ pressed }) => [styles.book, pressed && styles.pressed]}
+          >
+            <Cover book={book} width={COVER_WIDTH} />
+            <Text variant="smallMedium" numberOfLines={2}>
+              {book.title}
+            </Text>
+          </Pressable>
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.md },
+  scrollView: { marginHorizontal: -spacing.screen },
+  books: { gap: spacing.md, paddingHorizontal: spacing.screen },
+  book: { gap: spacing.sm, width: COVER_WIDTH },
+  pressed: { opacity: opacities.pressed },
+});

@@ -1,0 +1,12 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+
+/** The date in the device's time zone, as YYYY-MM-DD. */
+export function getToday(): string {
+  return format(new Date(), 'yyyy-MM-dd');
+}
+
+/** Formats YYYY-MM-DD as "8 January 2027". */
+export function formatCalendarDate(date: string): string {
+  return format(parseISO(date), 'd MMMM yyyy');
+}

@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
+import Plus from 'lucide-react-native/icons/plus';
+import { memo, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+
+import type { Book } from '@/api/generated/schema';
+import { BookRow } from '@/components/BookRow';
+import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
+import { useBookActions } from '@/features/records/useBookActions';
+import type { RootScreenProps } from '@/navigation/types';
+import { useBookRecords } from '@/offline/useLibrary';
+
+import { formatResultMetadata } from './formatResultMetadata';
+
+interface SearchResultRowProps {
+  book: Book;
+  /** Called when the reader opens the book or marks it read. */
+  onSelect: (() => void) | undefined;
+}
+
+export const SearchResultRow = memo(function SearchResultRow({
+  book,
+  onSelect,
+}: SearchResultRowProps): ReactElement {
+  const navigation = useNavigation<RootScreenProps<'Tabs' | 'AuthorSearch'>['navigation']>();
+  const records = useBookRecords(book.id);
+  const { markRead } = useBookActions();
+
+  function openRoute(name: 'BookDetail' | 'MarkRead'): void {
+    Keyboard.dismiss();
+    onSelect?.();
+    navigation.push(name, { bookId: book.id });
+  }
+
+  function addToRead(): void {
+    // The keyboard would cover the toast with Undo.
+    Keyboard.dismiss();
+    onSelect?.();
+    markRead(book, { source: 'search' });
+  }
+
+  return (
+    <BookRow
+      book={book}
+      metadata={formatResultMetadata(book, records) || undefined}
+      rating={records.history?.rating}
+      onPress={() => openRoute('BookDetail')}
+      trailing={
+        records.history ? (
+          <IconButton
+            icon={Check}
+            variant="selected"
+            accessibilityLabel={`Edit your read of ${book.title}`}
+            onPress={() => openRoute('MarkRead')}
+          />
+        ) : (
+          <Button
+            label="Read"
+            icon={Plus}
+            variant="secondary"
+            size="small"
+            accessibilityLabel={`Add ${book.title} to Read`}
+            onPress={addToRead}
+          />
+        )
+      }
+    />
+  );
+});
