@@ -1,20 +1,25 @@
 import assert from 'node:assert';
 
 import { Injectable } from '@nestjs/common';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import { Database } from '../database/database.js';
+import { prepareQuery } from '../database/prepare-query.js';
 import { type ProfileRow, profiles } from '../database/tables/accounts.js';
+
+const getProfileQuery = prepareQuery((client) =>
+  client
+    .select()
+    .from(profiles)
+    .where(eq(profiles.id, sql.placeholder('userId'))),
+);
 
 @Injectable()
 export class ProfilesRepository {
   constructor(private readonly database: Database) {}
 
   async findById(userId: string): Promise<ProfileRow | undefined> {
-    const [profile] = await this.database.client
-      .select()
-      .from(profiles)
-      .where(eq(profiles.id, userId));
+    const [profile] = await getProfileQuery(this.database.client).execute({ userId });
     return profile;
   }
 

@@ -2,34 +2,33 @@ import { Injectable } from '@nestjs/common';
 import { and, eq, gt, ne, sql } from 'drizzle-orm';
 
 import { Database } from '../database/database.js';
+import { prepareQuery } from '../database/prepare-query.js';
 import { sessions } from '../database/tables/accounts.js';
 
 export type Session = typeof sessions.$inferSelect;
 
+const getUnexpiredQuery = prepareQuery((client) =>
+  client
+    .select()
+    .from(sessions)
+    .where(
+      and(
+        eq(sessions.token_hash, sql.placeholder('tokenHash')),
+        gt(sessions.expires_at, sql`now()`),
+      ),
+    ),
+);
+
 @Injectable()
 export class SessionsRepository {
-  private readonly findUnexpiredQuery;
-
-  constructor(private readonly database: Database) {
-    // Every request runs this query, so it is built and planned once.
-    this.findUnexpiredQuery = database.client
-      .select()
-      .from(sessions)
-      .where(
-        and(
-          eq(sessions.token_hash, sql.placeholder('tokenHash')),
-          gt(sessions.expires_at, sql`now()`),
-        ),
-      )
-      .prepare('find_unexpired_session');
-  }
+  constructor(private readonly database: Database) {}
 
   async insert(session: typeof sessions.$inferInsert): Promise<void> {
     await this.database.client.insert(sessions).values(session);
   }
 
   async findUnexpired(tokenHash: string): Promise<Session | undefined> {
-    const [session] = await this.findUnexpiredQuery.execute({ tokenHash });
+    const [session] = await getUnexpiredQuery(this.database.client).execute({ tokenHash });
     return session;
   }
 

@@ -1,7 +1,8 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import { Database } from '../database/database.js';
+import { prepareQuery } from '../database/prepare-query.js';
 import { type BookRow, books } from '../database/tables/books.js';
 import { isVisibleTo } from './book-visibility.js';
 
@@ -10,15 +11,19 @@ export type OwnBookRow = Pick<BookRow, 'id' | 'title' | 'authors' | 'is_fiction'
 
 const BATCH_SIZE = 1000;
 
+const getVisibleBookQuery = prepareQuery((client) =>
+  client
+    .select()
+    .from(books)
+    .where(and(eq(books.id, sql.placeholder('id')), isVisibleTo(sql.placeholder('userId')))),
+);
+
 @Injectable()
 export class BooksRepository {
   constructor(private readonly database: Database) {}
 
   async findVisible(userId: string | undefined, id: string): Promise<BookRow | undefined> {
-    const [book] = await this.database.client
-      .select()
-      .from(books)
-      .where(and(eq(books.id, id), isVisibleTo(userId)));
+    const [book] = await getVisibleBookQuery(this.database.client).execute({ id, userId });
     return book;
   }
 

@@ -16,6 +16,8 @@ const CONNECTION_TIMEOUT_MS = 10_000;
 export class Database implements OnApplicationShutdown {
   private readonly logger = new Logger(Database.name);
   private readonly transactionStorage = new AsyncLocalStorage<DatabaseClient>();
+  // Stable identities let `prepareQuery` reuse its queries across transactions.
+  private readonly clientsByConnection = new WeakMap<pg.PoolClient, DatabaseClient>();
   private readonly pool: pg.Pool;
   private readonly poolClient: DatabaseClient;
 
@@ -52,7 +54,8 @@ export class Database implements OnApplicationShutdown {
       return callback();
     }
     const connection = await this.acquireConnection();
-    const transaction = drizzle(connection);
+    const transaction = this.clientsByConnection.get(connection) ?? drizzle(connection);
+    this.clientsByConnection.set(connection, transaction);
     let isReusable = true;
     try {
       await transaction.execute('BEGIN');
@@ -68,8 +71,10 @@ export class Database implements OnApplicationShutdown {
     }
   }
 
-  close(): Promise<void> {
-    return this.pool.end();
+  async close(): Promise<void> {
+    await this.pool.end();
+    // Until it is disabled, a storage is never collected and slows down every promise.
+    this.transactionStorage.disable();
   }
 
   onApplicationShutdown(): Promise<void> {

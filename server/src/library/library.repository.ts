@@ -1,8 +1,9 @@
 import { Injectable } from '@nestjs/common';
-import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, type Placeholder, type SQL, sql } from 'drizzle-orm';
 
 import { isVisibleTo } from '../books/book-visibility.js';
 import { Database } from '../database/database.js';
+import { prepareQuery } from '../database/prepare-query.js';
 import { type BookRow, books } from '../database/tables/books.js';
 import {
   dismissals,
@@ -19,6 +20,35 @@ import type { PageQuery } from './library.schemas.js';
 
 export type LibraryItem<List extends ListName> = RecordRow<List> & { book: BookRow };
 
+/** Sorts after every record. */
+const FIRST_PAGE_CURSOR = { created_at: 'infinity', id: '00000000-0000-0000-0000-000000000000' };
+
+const getPageQuery = prepareQuery((client, list: ListName) => {
+  const table: RecordTable = RECORD_TABLES[list];
+  const cursor = sql`(${sql.placeholder('created_at')}, ${sql.placeholder('id')})`;
+  const isAfterCursor = sql`(${table.created_at}, ${table.id}) < ${cursor}`;
+  return client
+    .select({ record: table, book: books })
+    .from(table)
+    .innerJoin(books, eq(books.id, table.book_id))
+    .where(and(eq(table.user_id, sql.placeholder('userId')), isAfterCursor))
+    .orderBy(desc(table.created_at), desc(table.id))
+    .limit(sql.placeholder('limit'));
+});
+
+const getBookStateQuery = prepareQuery((client) => {
+  const userId = sql.placeholder('userId');
+  const bookId = sql.placeholder('bookId');
+  return client
+    .select({ book: books, ...RECORD_TABLES, clocks: recordClocks })
+    .from(books)
+    .leftJoin(historyEntries, matchKey(historyEntries, userId, bookId))
+    .leftJoin(savedBooks, matchKey(savedBooks, userId, bookId))
+    .leftJoin(dismissals, matchKey(dismissals, userId, bookId))
+    .leftJoin(recordClocks, matchKey(recordClocks, userId, bookId))
+    .where(and(eq(books.id, bookId), isVisibleTo(userId)));
+});
+
 @Injectable()
 export class LibraryRepository {
   constructor(private readonly database: Database) {}
@@ -29,16 +59,11 @@ export class LibraryRepository {
     list: List,
     { cursor, limit }: PageQuery,
   ): Promise<LibraryItem<List>[]> {
-    const table: RecordTable = RECORD_TABLES[list];
-    const isAfterCursor =
-      cursor && sql`(${table.created_at}, ${table.id}) < (${cursor.created_at}, ${cursor.id})`;
-    const rows = await this.database.client
-      .select({ record: table, book: books })
-      .from(table)
-      .innerJoin(books, eq(books.id, table.book_id))
-      .where(and(eq(table.user_id, userId), isAfterCursor))
-      .orderBy(desc(table.created_at), desc(table.id))
-      .limit(limit);
+    const rows = await getPageQuery(this.database.client, list).execute({
+      ...(cursor ?? FIRST_PAGE_CURSOR),
+      userId,
+      limit,
+    });
     return rows.map(({ record, book }) => ({ ...record, book }));
   }
 
@@ -47,14 +72,7 @@ export class LibraryRepository {
     userId: string,
     bookId: string,
   ): Promise<{ book: BookRow; state: BookState } | undefined> {
-    const [row] = await this.database.client
-      .select({ book: books, ...RECORD_TABLES, clocks: recordClocks })
-      .from(books)
-      .leftJoin(historyEntries, matchKey(historyEntries, userId, bookId))
-      .leftJoin(savedBooks, matchKey(savedBooks, userId, bookId))
-      .leftJoin(dismissals, matchKey(dismissals, userId, bookId))
-      .leftJoin(recordClocks, matchKey(recordClocks, userId, bookId))
-      .where(and(eq(books.id, bookId), isVisibleTo(userId)));
+    const [row] = await getBookStateQuery(this.database.client).execute({ userId, bookId });
     if (!row) {
       return undefined;
     }
@@ -102,8 +120,8 @@ export class LibraryRepository {
 
 function matchKey(
   table: RecordTable | typeof recordClocks,
-  userId: string,
-  bookId: string,
+  userId: string | Placeholder,
+  bookId: string | Placeholder,
 ): SQL | undefined {
   return and(eq(table.user_id, userId), eq(table.book_id, bookId));
 }

@@ -5,6 +5,7 @@ import { inArray, sql } from 'drizzle-orm';
 
 import { hashToken } from '../auth/tokens.js';
 import { Database } from '../database/database.js';
+import { prepareQuery } from '../database/prepare-query.js';
 import { rateLimits } from '../database/tables/rate-limits.js';
 
 export interface WindowUsage {
@@ -14,39 +15,40 @@ export interface WindowUsage {
 
 const { subject_hash, scope, request_count, expires_at } = rateLimits;
 
+// All times are PostgreSQL's, on which instances agree.
+const getIncrementQuery = prepareQuery((client) => {
+  const isOpen = sql`${expires_at} > now()`;
+  return client
+    .insert(rateLimits)
+    .values({
+      subject_hash: sql.placeholder('subjectHash'),
+      scope: sql.placeholder('scope'),
+      request_count: 1,
+      expires_at: sql`now() + interval '1 minute'`,
+    })
+    .onConflictDoUpdate({
+      target: [subject_hash, scope],
+      set: {
+        request_count: sql`CASE WHEN ${isOpen} THEN ${request_count} + 1 ELSE 1 END`,
+        expires_at: sql`CASE WHEN ${isOpen} THEN ${expires_at} ELSE excluded.expires_at END`,
+      },
+    })
+    .returning({
+      request_count,
+      remaining_seconds: sql<number>`ceil(extract(epoch FROM ${expires_at} - now()))::int`,
+    });
+});
+
 @Injectable()
 export class RateLimitsRepository {
-  private readonly incrementQuery;
-
-  constructor(private readonly database: Database) {
-    // Every request runs this query, so it is built and planned once. All times are PostgreSQL's,
-    // on which instances agree.
-    const isOpen = sql`${expires_at} > now()`;
-    this.incrementQuery = database.client
-      .insert(rateLimits)
-      .values({
-        subject_hash: sql.placeholder('subjectHash'),
-        scope: sql.placeholder('scope'),
-        request_count: 1,
-        expires_at: sql`now() + interval '1 minute'`,
-      })
-      .onConflictDoUpdate({
-        target: [subject_hash, scope],
-        set: {
-          request_count: sql`CASE WHEN ${isOpen} THEN ${request_count} + 1 ELSE 1 END`,
-          expires_at: sql`CASE WHEN ${isOpen} THEN ${expires_at} ELSE excluded.expires_at END`,
-        },
-      })
-      .returning({
-        request_count,
-        remaining_seconds: sql<number>`ceil(extract(epoch FROM ${expires_at} - now()))::int`,
-      })
-      .prepare('increment_rate_limit');
-  }
+  constructor(private readonly database: Database) {}
 
   /** Counts a request in the one-minute window that the subject's first request opened. */
   async increment(subject: string, scope: string): Promise<WindowUsage> {
-    const [usage] = await this.incrementQuery.execute({ subjectHash: hashToken(subject), scope });
+    const [usage] = await getIncrementQuery(this.database.client).execute({
+      subjectHash: hashToken(subject),
+      scope,
+    });
     assert(usage);
     return usage;
   }

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
 import { Injectable } from '@nestjs/common';
-import { and, desc, eq, inArray, not, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, not, type SQL, sql } from 'drizzle-orm';
 
 import type { Category } from '../books/category.js';
 import { Database } from '../database/database.js';
+import { prepareQuery } from '../database/prepare-query.js';
 import { type BookRow, books } from '../database/tables/books.js';
 import { dismissals } from '../database/tables/library.js';
 import {
@@ -18,16 +19,34 @@ import type { Slot } from './slot.js';
 
 export type SetWithItems = SetRow & { items: (ItemRow & { book: BookRow })[] };
 
+const IS_IN_CATEGORY = eq(sets.category, sql.placeholder('category'));
+const SET_CONDITIONS = {
+  byId: eq(sets.id, sql.placeholder('setId')),
+  active: and(IS_IN_CATEGORY, sql`${sets.status} = 'active'`),
+  byKey: and(IS_IN_CATEGORY, eq(sets.idempotency_key, sql.placeholder('key'))),
+};
+type SetLookup = keyof typeof SET_CONDITIONS;
+
+const getSetQuery = prepareQuery((client, lookup: SetLookup) =>
+  client
+    .select({ set: sets, item: items, book: books })
+    .from(sets)
+    .leftJoin(items, and(eq(items.set_id, sets.id), not(items.is_replaced)))
+    .leftJoin(books, eq(books.id, items.book_id))
+    .where(and(eq(sets.user_id, sql.placeholder('userId')), SET_CONDITIONS[lookup]))
+    .orderBy(items.slot),
+);
+
 @Injectable()
 export class SetsRepository {
   constructor(private readonly database: Database) {}
 
   findById(userId: string, setId: string): Promise<SetWithItems | undefined> {
-    return this.findSet(and(eq(sets.user_id, userId), eq(sets.id, setId)));
+    return this.findSet('byId', { userId, setId });
   }
 
   findActive(userId: string, category: Category): Promise<SetWithItems | undefined> {
-    return this.findSet(and(matchSets(userId, category), eq(sets.status, 'active')));
+    return this.findSet('active', { userId, category });
   }
 
   findByIdempotencyKey(
@@ -35,7 +54,7 @@ export class SetsRepository {
     category: Category,
     key: string,
   ): Promise<SetWithItems | undefined> {
-    return this.findSet(and(matchSets(userId, category), eq(sets.idempotency_key, key)));
+    return this.findSet('byKey', { userId, category, key });
   }
 
   /** Finds the item, current or replaced, that shows `bookId` in one of the reader's active sets. */
@@ -108,14 +127,11 @@ export class SetsRepository {
       .where(eq(items.id, item.id));
   }
 
-  private async findSet(condition: SQL | undefined): Promise<SetWithItems | undefined> {
-    const rows = await this.database.client
-      .select({ set: sets, item: items, book: books })
-      .from(sets)
-      .leftJoin(items, and(eq(items.set_id, sets.id), not(items.is_replaced)))
-      .leftJoin(books, eq(books.id, items.book_id))
-      .where(condition)
-      .orderBy(items.slot);
+  private async findSet(
+    lookup: SetLookup,
+    values: Record<string, string>,
+  ): Promise<SetWithItems | undefined> {
+    const rows = await getSetQuery(this.database.client, lookup).execute(values);
     const setItems = rows.flatMap(({ item, book }) => (item && book ? { ...item, book } : []));
     return rows[0] && { ...rows[0].set, items: setItems };
   }

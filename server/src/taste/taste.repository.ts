@@ -1,14 +1,27 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import { CATEGORIES, type Category } from '../books/category.js';
 import { Database } from '../database/database.js';
+import { prepareQuery } from '../database/prepare-query.js';
 import { profiles } from '../database/tables/accounts.js';
 import { books } from '../database/tables/books.js';
 import { RECORD_TABLES, type RecordRow, type RecordTable } from '../database/tables/library.js';
 import { tasteVectors } from '../database/tables/taste.js';
 import type { ListName } from '../library/book-records.js';
 import type { TasteBook, TasteVectors, TasteWeights } from './taste-weights.js';
+
+const getVectorsQuery = prepareQuery((client) =>
+  client
+    .select({ category: tasteVectors.category, weights: tasteVectors.weights })
+    .from(tasteVectors)
+    .where(
+      and(
+        eq(tasteVectors.user_id, sql.placeholder('userId')),
+        sql`${tasteVectors.category} = ANY(${sql.placeholder('categories')})`,
+      ),
+    ),
+);
 
 @Injectable()
 export class TasteRepository {
@@ -19,10 +32,7 @@ export class TasteRepository {
     userId: string,
     categories: readonly Category[] = CATEGORIES,
   ): Promise<TasteVectors> {
-    const rows = await this.database.client
-      .select({ category: tasteVectors.category, weights: tasteVectors.weights })
-      .from(tasteVectors)
-      .where(and(eq(tasteVectors.user_id, userId), inArray(tasteVectors.category, categories)));
+    const rows = await getVectorsQuery(this.database.client).execute({ userId, categories });
     const vectors: TasteVectors = { fiction: {}, nonfiction: {} };
     for (const { category, weights } of rows) {
       vectors[category] = weights;
