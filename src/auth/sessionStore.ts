@@ -41,6 +41,8 @@ export interface SignIn {
 interface SessionState extends StoredState {
   /** The server ended the last session. */
   hasExpired: boolean;
+  /** When this process started the session from a link, in epoch milliseconds. */
+  linkVerifiedAt: number | null;
   /** Set by a sign-in until the navigator has routed the reader. */
   lastSignIn: SignIn | null;
 }
@@ -51,6 +53,7 @@ const SIGNED_OUT_STATE: SessionState = {
   pendingAction: null,
   passwordResetEmail: null,
   hasExpired: false,
+  linkVerifiedAt: null,
   lastSignIn: null,
 };
 
@@ -99,6 +102,7 @@ export function startSession(session: SignInResult, method: 'link' | 'password')
     isGuest: false,
     hasExpired: false,
     passwordResetEmail: null,
+    linkVerifiedAt: method === 'link' ? Date.now() : null,
     lastSignIn: {
       shouldOfferPassword: method === 'link' && (!has_password || passwordResetEmail === email),
       returnBookId: pendingAction?.book.id ?? null,

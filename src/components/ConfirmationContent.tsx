@@ -14,6 +14,7 @@ interface ConfirmationContentProps {
   title: string;
   message: string;
   confirmLabel: string;
+  cancelLabel?: string;
   onConfirm: () => void;
   onCancel: () => void;
   isDestructive?: boolean;
@@ -27,6 +28,7 @@ export function ConfirmationContent({
   title,
   message,
   confirmLabel,
+  cancelLabel = 'Cancel',
   onConfirm,
   onCancel,
   isDestructive = false,
@@ -51,7 +53,7 @@ export function ConfirmationContent({
         <Button
           size="large"
           variant="secondary"
-          label="Cancel"
+          label={cancelLabel}
           isDisabled={isLoading}
           onPress={onCancel}
         />

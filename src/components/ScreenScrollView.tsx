@@ -1,5 +1,5 @@
 import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
-import { useContext, type ReactElement } from 'react';
+import { useContext, type ReactElement, type Ref } from 'react';
 import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,7 +11,7 @@ import { HEADER_OVERLAP } from './Header';
 export function ScreenScrollView({
   contentContainerStyle,
   ...scrollViewProps
-}: ScrollViewProps): ReactElement {
+}: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const isAboveTabBar = useContext(TabBarLayoutContext) !== undefined;
   return (

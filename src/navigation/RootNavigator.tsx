@@ -9,6 +9,7 @@ import { useSessionStore } from '@/auth/sessionStore';
 import { usePlatformServices } from '@/platform/PlatformServicesContext';
 import { AddBookScreen } from '@/screens/AddBookScreen';
 import { AddToLibraryScreen } from '@/screens/AddToLibraryScreen';
+import { AuthorSearchScreen } from '@/screens/AuthorSearchScreen';
 import { BookDetailScreen } from '@/screens/BookDetailScreen';
 import { BurstScreen } from '@/screens/BurstScreen';
 import { ConfirmClearTasteScreen } from '@/screens/ConfirmClearTasteScreen';
@@ -49,7 +50,7 @@ export function RootNavigator(): ReactElement {
   const linking = useMemo(
     (): LinkingOptions<RootStackParamList> => ({
       prefixes: ['tercet://'],
-      config: { initialRouteName, screens: { VerifyLink: 'sign-in' } },
+      config: { initialRouteName, screens: { VerifyLink: 'sign-in', BookDetail: 'books/:bookId' } },
     }),
     [initialRouteName],
   );
@@ -68,6 +69,7 @@ export function RootNavigator(): ReactElement {
           {/* The back swipe would compete with swiping a card to the right. */}
           <Stack.Screen name="Burst" component={BurstScreen} options={{ gestureEnabled: false }} />
           <Stack.Screen name="BookDetail" component={BookDetailScreen} />
+          <Stack.Screen name="AuthorSearch" component={AuthorSearchScreen} />
           <Stack.Screen name="Import" component={ImportScreen} />
           <Stack.Screen name="Taste" component={TasteScreen} />
           <Stack.Screen name="TasteBooks" component={TasteBooksScreen} />

@@ -20,6 +20,6 @@ export function getRoutesAfterSignIn(
     routes.push({ name: 'Tabs' });
     if (needsBurst) routes.push({ name: 'Burst' });
   }
-  if (shouldOfferPassword) routes.push({ name: 'Password', params: { isLinkVerified: true } });
+  if (shouldOfferPassword) routes.push({ name: 'Password', params: { isOffer: true } });
   return routes;
 }

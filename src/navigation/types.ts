@@ -21,8 +21,8 @@ export type RootStackParamList = {
   Welcome: { linkError?: string } | undefined;
   /** A truncated deep link has no token. */
   VerifyLink: { token?: string } | undefined;
-  /** Just after a sign-in by link, the current password is not needed. */
-  Password: { isLinkVerified: boolean } | undefined;
+  /** `isOffer` marks the optional step after a sign-in by link. */
+  Password: { isOffer: boolean } | undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Burst: { category?: Category } | undefined;
   BookDetail: { bookId: string };

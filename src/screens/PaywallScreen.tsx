@@ -1,12 +1,52 @@
+import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { Gradient } from '@/components/Gradient';
+import { IconButton } from '@/components/IconButton';
+import { NavigationBar } from '@/components/NavigationBar';
 import { Screen } from '@/components/Screen';
-import { Text } from '@/components/Text';
+import { ScreenScrollView } from '@/components/ScreenScrollView';
+import { useHeaderCollapse } from '@/components/useHeaderCollapse';
+import { PlanComparison } from '@/features/premium/PlanComparison';
+import { PremiumPitch } from '@/features/premium/PremiumPitch';
+import { PurchaseControls } from '@/features/premium/PurchaseControls';
+import { SubscriptionTerms } from '@/features/premium/SubscriptionTerms';
+import { usePaywall } from '@/features/premium/usePaywall';
+import { usePremiumProduct } from '@/features/premium/usePremium';
+import type { RootScreenProps } from '@/navigation/types';
+import { useTheme } from '@/theme/ThemeProvider';
+import { spacing } from '@/theme/tokens';
 
-export function PaywallScreen(): ReactElement {
+export function PaywallScreen({ navigation }: RootScreenProps<'Paywall'>): ReactElement {
+  const { colors } = useTheme();
+  const { isCollapsed, onScroll } = useHeaderCollapse();
+  const productQuery = usePremiumProduct();
+  const paywall = usePaywall();
+
   return (
-    <Screen hasTopInset>
-      <Text>Paywall</Text>
+    <Screen>
+      <View style={styles.backdrop}>
+        <Gradient color={colors.accent} opacity={0.4} />
+      </View>
+      <NavigationBar
+        title="Tercet Premium"
+        isCollapsed={isCollapsed}
+        leading={
+          <IconButton icon={X} accessibilityLabel="Close" onPress={() => navigation.goBack()} />
+        }
+      />
+      <ScreenScrollView onScroll={onScroll} contentContainerStyle={styles.content}>
+        <PremiumPitch />
+        <PlanComparison />
+        <SubscriptionTerms paywall={paywall} />
+      </ScreenScrollView>
+      <PurchaseControls productQuery={productQuery} paywall={paywall} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  backdrop: { position: 'absolute', top: 0, right: 0, left: 0, height: '55%' },
+  content: { justifyContent: 'center', gap: spacing.xl, paddingBottom: spacing.sm },
+});

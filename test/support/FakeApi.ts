@@ -31,6 +31,8 @@ export class FakeApi {
   readonly sessions = new Map<string, FakeAccount>();
   /** Maps each unused link token to its address. */
   readonly linkTokens = new Map<string, string>();
+  /** Tokens of the sessions that may set a password without the current one. */
+  readonly linkVerifiedSessions = new Set<string>();
   readonly eventNames: EventName[] = [];
   /** Every request that reached the server. */
   readonly requests: RecordedRequest[] = [];

@@ -80,7 +80,9 @@ export const FAKE_ROUTES: { [R in Route]: RouteHandler<R> } = {
     const email = api.linkTokens.get(body.token) ?? throwError(401, 'invalid_link');
     api.linkTokens.delete(body.token);
     const account = api.accounts.get(email) ?? api.createAccount(email, { password: null });
-    return api.createSession(account);
+    const session = api.createSession(account);
+    api.linkVerifiedSessions.add(session.token);
+    return session;
   },
   'post /auth/password': ({ api, body }) => {
     const account = api.accounts.get(body.email);
@@ -93,9 +95,11 @@ export const FAKE_ROUTES: { [R in Route]: RouteHandler<R> } = {
   'get /account': ({ account }) => account.profile,
   'patch /account': ({ account, body }) => Object.assign(account.profile, body),
   'delete /account': ({ api, account }) => api.accounts.delete(account.profile.email),
-  'put /account/password': ({ account, body }) => {
-    if (account.password !== null && body.current_password !== account.password) {
-      throwError(403, body.current_password ? 'incorrect_password' : 'current_password_required');
+  'put /account/password': ({ api, account, body, token = '' }) => {
+    if (body.current_password === undefined) {
+      if (!api.linkVerifiedSessions.has(token)) throwError(403, 'current_password_required');
+    } else if (body.current_password !== account.password) {
+      throwError(403, 'incorrect_password');
     }
     account.password = body.password;
     account.profile.has_password = true;

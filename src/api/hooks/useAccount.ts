@@ -28,6 +28,8 @@ export function commitProfile(changes: Partial<Profile>): void {
 export function useUpdateProfile(): UseMutationResult<Profile, Error, ProfileUpdate> {
   return useMutation({
     mutationFn: (body) => request('patch /account', { body }),
+    // Updates in one scope run in order, so the reader's last choice is the one that is stored.
+    scope: { id: 'profile' },
     onSuccess: (profile) => commitProfile(profile),
   });
 }

@@ -1,33 +1,19 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { COVER_PALETTES } from '@/theme/coverPalettes';
-
 import { Cover } from './Cover';
 import type { CoverBook, CoverDesign } from './coverDesign';
+import { createIllustrationCover } from './createIllustrationCover';
 
 const COVER_WIDTH = 84;
 
 const POSITIONS = ['front', 'left', 'right'] as const;
 
 const ILLUSTRATION_COVERS: readonly { book: CoverBook; design?: CoverDesign }[] = [
-  {
-    book: createBook('Moby Dick', 'Herman Melville'),
-    design: { palette: COVER_PALETTES.lagoon, pattern: 'waves' },
-  },
-  {
-    book: createBook('Emma', 'Jane Austen'),
-    design: { palette: COVER_PALETTES.blush, pattern: 'quadrants' },
-  },
-  {
-    book: createBook('Kim', 'Rudyard Kipling'),
-    design: { palette: COVER_PALETTES.mustard, pattern: 'sunburst' },
-  },
+  createIllustrationCover('Moby Dick', 'Herman Melville', 'lagoon', 'waves'),
+  createIllustrationCover('Emma', 'Jane Austen', 'blush', 'quadrants'),
+  createIllustrationCover('Kim', 'Rudyard Kipling', 'mustard', 'sunburst'),
 ];
-
-function createBook(title: string, author: string): CoverBook {
-  return { id: title, title, authors: [author], categories: [], is_fiction: true };
-}
 
 /** Shows the first three `books`, the first one in front, or an illustration if there are none. */
 export function FannedCovers({ books = [] }: { books?: readonly CoverBook[] }): ReactElement {

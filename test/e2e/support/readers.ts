@@ -36,7 +36,18 @@ export async function createReader({ lovedBookCount = 0 } = {}) {
       await api.put(`/history/${book.id}`, { kind: 'loved', source: 'burst' });
     }
   }
-  return { email, profile: session.profile, api };
+  return { email, profile: session.profile, session, api };
+}
+
+/** Opens the app as a reader who signed in earlier. A later sign-out survives a reload. */
+export async function openApp(page: Page, { session }: Reader) {
+  await page.addInitScript(
+    (stored) => {
+      if (!localStorage.getItem('tercet.session')) localStorage.setItem('tercet.session', stored);
+    },
+    JSON.stringify({ state: { session }, version: 0 }),
+  );
+  await page.goto('/');
 }
 
 /** Opens the app on a fresh sign-in link, as the page behind the emailed link does. */
