@@ -1,4 +1,4 @@
-import { Controller, Get, Header, Query, StreamableFile } from '@nestjs/common';
+import { Controller, Get, Query, StreamableFile } from '@nestjs/common';
 import { ApiOkResponse, ApiProduces } from '@nestjs/swagger';
 
 import { UserId } from '../auth/session.decorator.js';
@@ -14,7 +14,6 @@ export class ExportsController {
   constructor(private readonly exports: ExportsService) {}
 
   @Get()
-  @Header('Cache-Control', 'no-store')
   @ApiProduces(MEDIA_TYPES.csv, MEDIA_TYPES.json)
   @ApiOkResponse({ schema: { type: 'string' } })
   async exportData(
