@@ -20,6 +20,8 @@ export const bookNeighbors = pgTable('book_neighbors', {
   lifts: float32Array().notNull(),
   /** Per neighbor: the part of the lift that the other neighbors do not explain. */
   coefficients: float32Array().notNull(),
+  /** For Book Burst: with each of the most liked books, by number. Empty unless it is one of them. */
+  covariances: float32Array().notNull(),
 });
 
 export type NeighborRow = typeof bookNeighbors.$inferSelect;

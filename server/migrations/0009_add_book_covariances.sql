@@ -1,0 +1,1 @@
+ALTER TABLE "book_neighbors" ADD COLUMN "covariances" "bytea" NOT NULL;
