@@ -6,6 +6,8 @@ import { HEADER_OVERLAP } from './Header';
 interface HeaderCollapse {
   isCollapsed: boolean;
   onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
+  /** For a new scroll view, which starts at the top without a scroll event. */
+  expandHeader: () => void;
 }
 
 /** Pass `onScroll` to a scroll view or list, and `isCollapsed` to `Header` or `NavigationBar`. */
@@ -15,5 +17,6 @@ export function useHeaderCollapse(thresholdOffset: number = HEADER_OVERLAP): Hea
     (event) => setIsCollapsed(event.nativeEvent.contentOffset.y > thresholdOffset),
     [thresholdOffset],
   );
-  return { isCollapsed, onScroll };
+  const expandHeader = useCallback(() => setIsCollapsed(false), []);
+  return { isCollapsed, onScroll, expandHeader };
 }

@@ -27,7 +27,7 @@ export function BookDetailScreen({
   const { book, query } = useBook(bookId);
   const similarBooks = useSimilarBooks(bookId);
   const shareText = useShare('book_shared');
-  const { isCollapsed, onScroll } = useHeaderCollapse();
+  const { isCollapsed, onScroll } = useHeaderCollapse(NAVIGATION_BAR_HEIGHT);
   const barHeight = useSafeAreaInsets().top + NAVIGATION_BAR_HEIGHT;
   const refreshControl = useRefreshControl(
     () => Promise.all([query.refetch(), similarBooks.refetch()]),
@@ -38,7 +38,7 @@ export function BookDetailScreen({
 
   return (
     <Screen>
-      {book && <BookBackdrop book={book} />}
+      {book && <BookBackdrop book={book} isVisible={!isCollapsed} />}
       <NavigationBar
         isOverlay
         isCollapsed={isCollapsed}

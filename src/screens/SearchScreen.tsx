@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 
 import { Header } from '@/components/Header';
 import { Screen } from '@/components/Screen';
@@ -11,23 +11,25 @@ import { useSearchInput } from '@/features/search/useSearchInput';
 
 export function SearchScreen(): ReactElement {
   const input = useSearchInput();
-  const suggestionsScroll = useHeaderCollapse();
-  const resultsScroll = useHeaderCollapse();
-  const { isCollapsed } = input.query === null ? suggestionsScroll : resultsScroll;
+  const { isCollapsed, onScroll, expandHeader } = useHeaderCollapse();
+  const hasQuery = input.query !== null;
+
+  useEffect(() => expandHeader(), [expandHeader, hasQuery]);
+
   return (
     <Screen>
       <Header label="Find a book" title="Search" isCollapsed={isCollapsed}>
         <SearchControls input={input} />
       </Header>
       {input.query === null ? (
-        <SearchSuggestions onSelect={input.submitSearch} onScroll={suggestionsScroll.onScroll} />
+        <SearchSuggestions onSelect={input.submitSearch} onScroll={onScroll} />
       ) : (
         <SearchResults
           query={input.query}
           by={input.by}
           onSelectResult={addRecentSearch}
           onChangeField={input.setField}
-          onScroll={resultsScroll.onScroll}
+          onScroll={onScroll}
         />
       )}
     </Screen>

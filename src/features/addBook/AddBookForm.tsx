@@ -6,17 +6,17 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { InlineAlert } from '@/components/InlineAlert';
 import { SheetContent } from '@/components/SheetContent';
-import { SegmentedControl } from '@/components/SegmentedControl';
 import { TextField } from '@/components/TextField';
 import { CATEGORY_SEGMENTS } from '@/lib/categories';
 import { spacing } from '@/theme/tokens';
 
+import { ChoiceRow } from './ChoiceRow';
 import { DraftCover } from './DraftCover';
 import { useAddBookForm, type AddBookOptions } from './useAddBookForm';
 
-const LIST_SEGMENTS = [
-  { value: 'history', label: "I've read it" },
-  { value: 'saved', label: 'Save for later' },
+const LIST_OPTIONS = [
+  { value: 'history', label: 'Read' },
+  { value: 'saved', label: 'Saved' },
 ] as const;
 
 export function AddBookForm(options: AddBookOptions): ReactElement {
@@ -65,14 +65,14 @@ export function AddBookForm(options: AddBookOptions): ReactElement {
           )}
         />
       </View>
-      <View style={styles.fields}>
+      <View style={styles.choices}>
         <Controller
           control={control}
           name="category"
           render={({ field: { value, onChange } }) => (
-            <SegmentedControl
-              accessibilityLabel="Category"
-              segments={CATEGORY_SEGMENTS}
+            <ChoiceRow
+              label="Category"
+              options={CATEGORY_SEGMENTS}
               value={value}
               onChange={onChange}
             />
@@ -82,12 +82,7 @@ export function AddBookForm(options: AddBookOptions): ReactElement {
           control={control}
           name="list"
           render={({ field: { value, onChange } }) => (
-            <SegmentedControl
-              accessibilityLabel="List"
-              segments={LIST_SEGMENTS}
-              value={value}
-              onChange={onChange}
-            />
+            <ChoiceRow label="Add to" options={LIST_OPTIONS} value={value} onChange={onChange} />
           )}
         />
       </View>
@@ -103,4 +98,4 @@ export function AddBookForm(options: AddBookOptions): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ fields: { gap: spacing.md } });
+const styles = StyleSheet.create({ fields: { gap: spacing.md }, choices: { gap: spacing.xs } });

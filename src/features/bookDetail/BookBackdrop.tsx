@@ -1,20 +1,29 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { getCoverPalette, type CoverBook } from '@/components/cover/coverDesign';
 import { Gradient } from '@/components/Gradient';
+import { useTimedValue } from '@/components/useTimedValue';
 import { useTheme } from '@/theme/ThemeProvider';
 
 import { getBackdropOpacity } from './getBackdropOpacity';
 
+interface BookBackdropProps {
+  book: CoverBook;
+  isVisible: boolean;
+}
+
 /** Sits behind the scroll view, so that overscrolling reveals no edge. */
-export function BookBackdrop({ book }: { book: CoverBook }): ReactElement {
+export function BookBackdrop({ book, isVisible }: BookBackdropProps): ReactElement {
   const { colors } = useTheme();
   const tint = getCoverPalette(book).base;
+  const opacity = useTimedValue(isVisible ? 1 : 0);
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return (
-    <View style={styles.backdrop}>
+    <Animated.View style={[styles.backdrop, fadeStyle]}>
       <Gradient color={tint} opacity={getBackdropOpacity(tint, colors)} />
-    </View>
+    </Animated.View>
   );
 }
 

@@ -6,6 +6,7 @@ import type { CachedBook } from '@/api/hooks/useBook';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { ReasonText } from '@/features/tonight/ReasonText';
 import { useIsOnline } from '@/offline/connectivity';
+import { SLOT_COLORS } from '@/theme/colors';
 import { spacing } from '@/theme/tokens';
 
 import { BookHero } from './BookHero';
@@ -31,11 +32,15 @@ export function BookDetailContent({ book, hasLoadFailed }: BookDetailContentProp
   return (
     <>
       <View style={styles.group}>
-        {!isOnline && <OfflineBanner />}
         <BookHero book={book} setItem={setItem} />
-        {setItem && <ReasonText item={setItem} />}
+        {setItem && (
+          <View style={[styles.reason, { borderColor: SLOT_COLORS[setItem.slot] }]}>
+            <ReasonText item={setItem} />
+          </View>
+        )}
         <BookTags book={book} />
         <View style={styles.controls}>
+          {!isOnline && <OfflineBanner />}
           <RecordButtons book={book} />
           <ReadingCard book={book} />
           <DismissedNotice book={book} />
@@ -50,4 +55,8 @@ export function BookDetailContent({ book, hasLoadFailed }: BookDetailContentProp
   );
 }
 
-const styles = StyleSheet.create({ group: { gap: spacing.lg }, controls: { gap: spacing.sm } });
+const styles = StyleSheet.create({
+  group: { gap: spacing.lg },
+  controls: { gap: spacing.sm },
+  reason: { paddingLeft: spacing.md, borderLeftWidth: 2 },
+});

@@ -82,7 +82,7 @@ function AuthorLink({ author }: { author: string }): ReactElement {
       <Text variant="bodyMedium" color="accentText" style={styles.authorName}>
         {author}
       </Text>
-      <ChevronRight size={sizes.iconSmall} color={colors.accentText} />
+      <ChevronRight size={sizes.iconSmall} color={colors.accentText} style={styles.chevron} />
     </Pressable>
   );
 }
@@ -103,6 +103,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingVertical: AUTHOR_TARGET_INSET,
   },
+  chevron: { flexShrink: 0 },
   authorName: { flexShrink: 1 },
   pressed: { opacity: opacities.pressed },
   publication: { textTransform: 'uppercase' },

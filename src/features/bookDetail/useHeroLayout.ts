@@ -1,7 +1,6 @@
-import { useWindowDimensions } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import { fontScaleLimits } from '@/theme/typography';
+import { useHasLargeText } from '@/components/useHasLargeText';
 
 const NARROW_FRAME_WIDTH = 360;
 
@@ -14,6 +13,6 @@ interface HeroLayout {
 
 export function useHeroLayout(): HeroLayout {
   const isNarrow = useSafeAreaFrame().width < NARROW_FRAME_WIDTH;
-  const isStacked = useWindowDimensions().fontScale > fontScaleLimits.compact;
+  const isStacked = useHasLargeText();
   return { coverWidth: isNarrow ? 104 : 132, isNarrow, isStacked };
 }

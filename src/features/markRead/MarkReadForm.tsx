@@ -64,7 +64,7 @@ export function MarkReadForm({ book, onClose }: MarkReadFormProps): ReactElement
 
   return (
     <SheetContent
-      title={entry ? 'Your read' : 'Mark read'}
+      title={entry ? 'Your reading' : 'Mark read'}
       subtitle={book.title}
       leading={<Cover book={book} width={COVER_WIDTH} />}
       onClose={onClose}

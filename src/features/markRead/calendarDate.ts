@@ -6,7 +6,7 @@ export function getToday(): string {
   return format(new Date(), 'yyyy-MM-dd');
 }
 
-/** Formats YYYY-MM-DD as "8 January 2027". */
+/** Formats YYYY-MM-DD as "Jan 8, 2027". */
 export function formatCalendarDate(date: string): string {
-  return format(parseISO(date), 'd MMMM yyyy');
+  return format(parseISO(date), 'MMM d, yyyy');
 }

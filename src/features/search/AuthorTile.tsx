@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { Cover } from '@/components/cover/Cover';
-import { getCoverPalette } from '@/components/cover/coverDesign';
 import { Gradient } from '@/components/Gradient';
 import { Text } from '@/components/Text';
+import { useHasLargeText } from '@/components/useHasLargeText';
 import { createStyles } from '@/theme/createStyles';
 import { opacities, radii, sizes, spacing } from '@/theme/tokens';
-import { fontScaleLimits } from '@/theme/typography';
 
 import type { AuthorSuggestion } from './suggestedAuthors';
 
@@ -18,9 +17,9 @@ interface AuthorTileProps extends AuthorSuggestion {
   onPress: () => void;
 }
 
-export function AuthorTile({ author, book, onPress }: AuthorTileProps): ReactElement {
+export function AuthorTile({ author, book, design, onPress }: AuthorTileProps): ReactElement {
   const styles = useStyles();
-  const hasLargeText = useWindowDimensions().fontScale > fontScaleLimits.compact;
+  const hasLargeText = useHasLargeText();
   return (
     <Pressable
       role="button"
@@ -32,9 +31,9 @@ export function AuthorTile({ author, book, onPress }: AuthorTileProps): ReactEle
         pressed && styles.pressed,
       ]}
     >
-      <Gradient color={getCoverPalette(book).base} opacity={TINT_OPACITY} direction="up" />
+      <Gradient color={design.palette.base} opacity={TINT_OPACITY} direction="up" />
       <View style={styles.cover}>
-        <Cover book={book} width={COVER_WIDTH} hasShadow />
+        <Cover book={book} design={design} width={COVER_WIDTH} hasShadow />
       </View>
       <Text variant="heading" numberOfLines={2}>
         {author}
@@ -48,10 +47,10 @@ const useStyles = createStyles(({ colors }) => ({
     flexGrow: 1,
     flexBasis: '40%',
     overflow: 'hidden',
-    minHeight: 132,
+    minHeight: 140,
     paddingTop: spacing.md,
     paddingHorizontal: spacing.md,
-    paddingBottom: 78,
+    paddingBottom: 86,
     borderWidth: sizes.border,
     borderColor: colors.border,
     borderRadius: radii.button,

@@ -8,6 +8,7 @@ import type { Book } from '@/api/generated/schema';
 import { BookRow } from '@/components/BookRow';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
+import { useHasLargeText } from '@/components/useHasLargeText';
 import { useBookActions } from '@/features/records/useBookActions';
 import type { RootScreenProps } from '@/navigation/types';
 import { useBookRecords } from '@/offline/useLibrary';
@@ -27,6 +28,7 @@ export const SearchResultRow = memo(function SearchResultRow({
   const navigation = useNavigation<RootScreenProps<'Tabs' | 'AuthorSearch'>['navigation']>();
   const records = useBookRecords(book.id);
   const { markRead } = useBookActions();
+  const hasLargeText = useHasLargeText();
 
   function openRoute(name: 'BookDetail' | 'MarkRead'): void {
     Keyboard.dismiss();
@@ -41,31 +43,33 @@ export const SearchResultRow = memo(function SearchResultRow({
     markRead(book, { source: 'search' });
   }
 
+  function renderAction(): ReactElement {
+    if (records.history) {
+      return (
+        <IconButton
+          icon={Check}
+          variant="selected"
+          accessibilityLabel={`Edit your rating and date for ${book.title}`}
+          onPress={() => openRoute('MarkRead')}
+        />
+      );
+    }
+    const buttonProps = {
+      icon: Plus,
+      accessibilityLabel: `Add ${book.title} to Read`,
+      onPress: addToRead,
+    };
+    if (hasLargeText) return <IconButton {...buttonProps} />;
+    return <Button label="Read" variant="secondary" size="small" {...buttonProps} />;
+  }
+
   return (
     <BookRow
       book={book}
       metadata={formatResultMetadata(book, records) || undefined}
       rating={records.history?.rating}
       onPress={() => openRoute('BookDetail')}
-      trailing={
-        records.history ? (
-          <IconButton
-            icon={Check}
-            variant="selected"
-            accessibilityLabel={`Edit your read of ${book.title}`}
-            onPress={() => openRoute('MarkRead')}
-          />
-        ) : (
-          <Button
-            label="Read"
-            icon={Plus}
-            variant="secondary"
-            size="small"
-            accessibilityLabel={`Add ${book.title} to Read`}
-            onPress={addToRead}
-          />
-        )
-      }
+      trailing={renderAction()}
     />
   );
 });

@@ -5,6 +5,7 @@ import { Keyboard, StyleSheet, View, type ScrollViewProps } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
+import { HEADER_OVERLAP } from '@/components/Header';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { SectionLabel } from '@/components/SectionLabel';
@@ -34,7 +35,11 @@ export function SearchSuggestions({ onSelect, onScroll }: SearchSuggestionsProps
   }
 
   return (
-    <ScreenScrollView onScroll={onScroll} onScrollBeginDrag={Keyboard.dismiss}>
+    <ScreenScrollView
+      onScroll={onScroll}
+      onScrollBeginDrag={Keyboard.dismiss}
+      contentContainerStyle={styles.content}
+    >
       {!isOnline && <OfflineBanner message={OFFLINE_MESSAGE} />}
       {searches.length > 0 && (
         <View style={styles.recentSection}>
@@ -65,12 +70,11 @@ export function SearchSuggestions({ onSelect, onScroll }: SearchSuggestionsProps
       <View style={styles.authorSection}>
         <SectionLabel>Start with an author</SectionLabel>
         <View style={styles.tiles}>
-          {suggestions.map(({ author, book }) => (
+          {suggestions.map((suggestion) => (
             <AuthorTile
-              key={author}
-              author={author}
-              book={book}
-              onPress={() => selectSearch({ query: author, by: 'author' })}
+              key={suggestion.author}
+              {...suggestion}
+              onPress={() => selectSearch({ query: suggestion.author, by: 'author' })}
             />
           ))}
         </View>
@@ -80,6 +84,7 @@ export function SearchSuggestions({ onSelect, onScroll }: SearchSuggestionsProps
 }
 
 const styles = StyleSheet.create({
+  content: { paddingTop: HEADER_OVERLAP + spacing.sm },
   recentSection: { marginVertical: -spacing.sm },
   recentHeader: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   clearButton: { marginRight: -spacing.sm },

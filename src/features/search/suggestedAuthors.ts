@@ -1,5 +1,6 @@
-import type { CoverBook } from '@/components/cover/coverDesign';
+import { getCoverDesign, type CoverBook, type CoverDesign } from '@/components/cover/coverDesign';
 import type { ListItem } from '@/offline/useLibrary';
+import { COVER_PALETTES, type CoverPaletteName } from '@/theme/coverPalettes';
 
 const SUGGESTION_COUNT = 6;
 const MIN_FAVORITE_RATING = 4;
@@ -8,19 +9,29 @@ export interface AuthorSuggestion {
   author: string;
   /** Illustrates the suggestion. */
   book: CoverBook;
+  design: CoverDesign;
 }
 
-const DEFAULT_BOOKS = [
-  createBook('Beloved', 'Toni Morrison', 'Literary fiction'),
-  createBook('A Wizard of Earthsea', 'Ursula K. Le Guin', 'Fantasy'),
-  createBook('Emma', 'Jane Austen', 'Romance'),
-  createBook('Crooked House', 'Agatha Christie', 'Mystery'),
-  createBook('Klara and the Sun', 'Kazuo Ishiguro', 'Science fiction'),
-  createBook('A Walk in the Woods', 'Bill Bryson', 'Travel', false),
+const DEFAULT_SUGGESTIONS = [
+  createSuggestion('Toni Morrison', 'Beloved', 'oxblood', 'sprig'),
+  createSuggestion('Ursula K. Le Guin', 'A Wizard of Earthsea', 'lagoon', 'waves'),
+  createSuggestion('Jane Austen', 'Emma', 'lilac', 'quadrants'),
+  createSuggestion('Agatha Christie', 'Crooked House', 'mustard', 'keyhole'),
+  createSuggestion('Kazuo Ishiguro', 'Klara and the Sun', 'sky', 'sunburst'),
+  createSuggestion('Bill Bryson', 'A Walk in the Woods', 'forest', 'compass'),
 ];
 
-function createBook(title: string, author: string, subject: string, isFiction = true): CoverBook {
-  return { id: title, title, authors: [author], categories: [subject], is_fiction: isFiction };
+function createSuggestion(
+  author: string,
+  title: string,
+  paletteName: CoverPaletteName,
+  pattern: CoverDesign['pattern'],
+): AuthorSuggestion {
+  return {
+    author,
+    book: { id: title, title, authors: [author], categories: [], is_fiction: true },
+    design: { palette: COVER_PALETTES[paletteName], pattern },
+  };
 }
 
 function isFavorite({ book, record }: ListItem<'history'>): boolean {
@@ -31,12 +42,15 @@ function isFavorite({ book, record }: ListItem<'history'>): boolean {
 /** The authors of the latest favourites in `history`, padded with well-known authors. */
 export function getSuggestedAuthors(history: readonly ListItem<'history'>[]): AuthorSuggestion[] {
   const suggestions: AuthorSuggestion[] = [];
-  for (const book of [...history.filter(isFavorite).map((item) => item.book), ...DEFAULT_BOOKS]) {
+  const isNewAuthor = (author: string): boolean =>
+    suggestions.every((suggestion) => suggestion.author !== author);
+  for (const { book } of history.filter(isFavorite)) {
     const [author] = book.authors;
-    if (author && !suggestions.some((suggestion) => suggestion.author === author)) {
-      suggestions.push({ author, book });
+    if (author && isNewAuthor(author)) {
+      suggestions.push({ author, book, design: getCoverDesign(book) });
     }
     if (suggestions.length === SUGGESTION_COUNT) break;
   }
-  return suggestions;
+  const defaults = DEFAULT_SUGGESTIONS.filter(({ author }) => isNewAuthor(author));
+  return [...suggestions, ...defaults].slice(0, SUGGESTION_COUNT);
 }

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip } from '@/components/Chip';
+import type { Segment } from '@/components/SegmentedControl';
+import { Text } from '@/components/Text';
+import { spacing } from '@/theme/tokens';
+
+interface ChoiceRowProps<Value extends string> {
+  label: string;
+  options: readonly Segment<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function ChoiceRow<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoiceRowProps<Value>): ReactElement {
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.row}>
+      <Text variant="smallMedium" color="textSecondary" style={styles.label}>
+        {label}
+      </Text>
+      {options.map((option) => (
+        <Chip
+          key={option.value}
+          label={option.label}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  label: { minWidth: 64 },
+});

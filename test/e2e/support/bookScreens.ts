@@ -1,0 +1,20 @@
+import type { Page } from '@playwright/test';
+
+export function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export function getSearchField(page: Page) {
+  return page.getByRole('textbox', { name: 'Search books' });
+}
+
+export async function searchBooks(page: Page, text: string) {
+  await page.getByRole('tab', { name: 'Search' }).click();
+  await getSearchField(page).fill(text);
+}
+
+/** Opens Book detail through a title search. */
+export async function openBook(page: Page, title: string) {
+  await searchBooks(page, title);
+  await getButton(page, new RegExp(`^${title} by `)).click();
+}
