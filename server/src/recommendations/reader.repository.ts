@@ -1,10 +1,38 @@
 import { Injectable } from '@nestjs/common';
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
+import type { Category } from '../books/category.js';
 import { Database } from '../database/database.js';
+import { prepareQuery } from '../database/prepare-query.js';
 import { type ProfileRow, profiles } from '../database/tables/accounts.js';
 import { dismissals, historyEntries, savedBooks } from '../database/tables/library.js';
+import { dailyUsage } from '../database/tables/recommendations.js';
 import type { RecordGroup } from './selection/reader.js';
+
+export interface ReaderStatus extends Pick<ProfileRow, 'is_premium' | 'premium_expires_at'> {
+  sets_generated: number | null;
+  history_entry_count: number;
+}
+
+const getStatusQuery = prepareQuery((client) =>
+  client
+    .select({
+      is_premium: profiles.is_premium,
+      premium_expires_at: profiles.premium_expires_at,
+      sets_generated: dailyUsage.sets_generated,
+      history_entry_count: client.$count(historyEntries, eq(historyEntries.user_id, profiles.id)),
+    })
+    .from(profiles)
+    .leftJoin(
+      dailyUsage,
+      and(
+        eq(dailyUsage.user_id, profiles.id),
+        eq(dailyUsage.day, sql.placeholder('day')),
+        eq(dailyUsage.category, sql.placeholder('category')),
+      ),
+    )
+    .where(eq(profiles.id, sql.placeholder('userId'))),
+);
 
 @Injectable()
 export class ReaderRepository {
@@ -27,15 +55,13 @@ export class ReaderRepository {
     return rows;
   }
 
-  countHistoryEntries(userId: string): Promise<number> {
-    return this.database.client.$count(historyEntries, eq(historyEntries.user_id, userId));
-  }
-
-  async findProfile(userId: string): Promise<ProfileRow | undefined> {
-    const [profile] = await this.database.client
-      .select()
-      .from(profiles)
-      .where(eq(profiles.id, userId));
-    return profile;
+  /** Returns what decides whether the reader can get a set of `category` on `day`. */
+  async findStatus(
+    userId: string,
+    category: Category,
+    day: string,
+  ): Promise<ReaderStatus | undefined> {
+    const [status] = await getStatusQuery(this.database.client).execute({ userId, category, day });
+    return status;
   }
 }

@@ -33,13 +33,12 @@ export class SetsService {
 
   async getActiveSet({ userId, category, localDate }: SetRequest): Promise<ActiveSet> {
     const set = await this.sets.findActive(userId, category);
-    const profile = await this.readers.findProfile(userId);
-    const setCount = await this.usage.getSetCount({ user_id: userId, day: localDate, category });
+    const status = await this.readers.findStatus(userId, category, localDate);
+    const freeSetCount = Math.max(0, FREE_SETS_PER_DAY - (status?.sets_generated ?? 0));
     return {
       set: set ?? null,
-      remaining_set_count:
-        profile && hasPremium(profile) ? null : Math.max(0, FREE_SETS_PER_DAY - setCount),
-      history_entry_count: await this.readers.countHistoryEntries(userId),
+      remaining_set_count: status && hasPremium(status) ? null : freeSetCount,
+      history_entry_count: status?.history_entry_count ?? 0,
     };
   }
 

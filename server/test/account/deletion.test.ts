@@ -19,7 +19,12 @@ it('leaves no row of the reader in any table', async () => {
   await reader.api.delete('/account').expect(204);
 
   // A new table of readers' data fails here until populateReader fills it.
-  expect(untouchedTables).toEqual(['catalog_version', 'events', 'revoked_purchases']);
+  expect(untouchedTables).toEqual([
+    'book_neighbors',
+    'catalog_version',
+    'events',
+    'revoked_purchases',
+  ]);
   expect(await readAllTables(database)).toEqual({
     ...tablesBefore,
     rate_limits: [expect.stringContaining(hashToken('127.0.0.1'))],
