@@ -17,7 +17,10 @@ function createProject(platform) {
     testMatch: ['<rootDir>/test/{unit,integration}/**/*.test.{ts,tsx}'],
     resolver: 'react-native-reanimated/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/test/setup/nativeModules.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/setup/nativeModules.ts',
+      '<rootDir>/test/setup/testingLibrary.ts',
+    ],
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`],
     clearMocks: true,

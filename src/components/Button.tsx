@@ -25,15 +25,14 @@ const LABEL_COLORS: Record<ButtonVariant, TextColor> = {
   danger: 'onAccent',
 };
 
-const SMALL_HEIGHT = 40;
-const SMALL_HIT_SLOP = (sizes.touchTarget - SMALL_HEIGHT) / 2;
+export const BUTTON_HEIGHTS = { compact: 34, small: 40, medium: 48, large: 52 } as const;
 
 interface ButtonProps {
   label: string;
   onPress: () => void;
   /** `selected` is the active state of a toggle, such as Saved. */
   variant?: ButtonVariant;
-  size?: 'small' | 'medium' | 'large';
+  size?: keyof typeof BUTTON_HEIGHTS;
   icon?: LucideIcon;
   /** Monospace text after the label, such as "2 left today". */
   detail?: string;
@@ -58,7 +57,7 @@ export function Button({
   const { colors } = useTheme();
   const styles = useStyles();
   const color = LABEL_COLORS[variant];
-  const isSmall = size === 'small';
+  const isSmall = BUTTON_HEIGHTS[size] < sizes.touchTarget;
 
   return (
     <Pressable
@@ -66,7 +65,7 @@ export function Button({
       aria-label={accessibilityLabel ?? (detail ? `${label}, ${detail}` : label)}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
-      hitSlop={isSmall ? SMALL_HIT_SLOP : undefined}
+      hitSlop={isSmall ? (sizes.touchTarget - BUTTON_HEIGHTS[size]) / 2 : undefined}
       onPress={onPress}
       style={({ pressed }) => [
         styles.button,
@@ -104,9 +103,10 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.transparent,
     borderRadius: radii.button,
   },
-  small: { minHeight: SMALL_HEIGHT, paddingHorizontal: 10, borderRadius: radii.field },
-  medium: { minHeight: 48, paddingHorizontal: spacing.lg },
-  large: { minHeight: 52, paddingHorizontal: spacing.xl },
+  compact: { minHeight: BUTTON_HEIGHTS.compact, paddingHorizontal: 9, borderRadius: radii.field },
+  small: { minHeight: BUTTON_HEIGHTS.small, paddingHorizontal: 10, borderRadius: radii.field },
+  medium: { minHeight: BUTTON_HEIGHTS.medium, paddingHorizontal: spacing.lg },
+  large: { minHeight: BUTTON_HEIGHTS.large, paddingHorizontal: spacing.xl },
   primary: { backgroundColor: colors.accent },
   primaryPressed: { backgroundColor: colors.accentPressed },
   secondary: { backgroundColor: colors.raised, borderColor: colors.border },

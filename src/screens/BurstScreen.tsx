@@ -43,7 +43,7 @@ export function BurstScreen({ navigation, route }: RootScreenProps<'Burst'>): Re
         trailing={
           <Button
             size="small"
-            variant={canFinish ? 'primary' : 'ghost'}
+            variant={canFinish ? 'primary' : 'secondary'}
             label={canFinish ? 'Finish' : 'Close'}
             onPress={canFinish ? finishBurst : navigation.goBack}
             style={styles.exit}

@@ -14,14 +14,15 @@ import { createStyles } from '@/theme/createStyles';
 import { durations, radii } from '@/theme/tokens';
 
 import { BURST_ACTIONS, type BurstAction } from './burstActions';
-import { VISIBLE_CARD_COUNT } from './burstSession';
 import { SwipeLabel } from './SwipeLabel';
 import { EXIT_DISTANCE, useCardMotion } from './useCardMotion';
+
+export const STACK_CARD_COUNT = 3;
 
 const DRAG_DEGREES_PER_POINT = 0.05;
 
 // One value for each depth: the top card, the two behind it, and a card that is entering.
-const DEPTHS = [0, 1, 2, VISIBLE_CARD_COUNT];
+const DEPTHS = [0, 1, 2, STACK_CARD_COUNT];
 const DEPTH_DEGREES = [0, -6, 5.5, 0];
 const DEPTH_SHIFT_RATIOS = [0, -0.08, 0.09, 0];
 const DEPTH_SCALES = [1, 0.91, 0.88, 0.8];
@@ -55,7 +56,7 @@ export const BurstCard = memo(function BurstCard({
     canDismiss,
     onSwipe,
   });
-  const animatedDepth = useSharedValue(depth === 0 ? 0 : VISIBLE_CARD_COUNT);
+  const animatedDepth = useSharedValue(depth === 0 ? 0 : STACK_CARD_COUNT);
 
   useEffect(() => {
     animatedDepth.set(withTiming(depth, { duration: durations.normal }));

@@ -36,8 +36,9 @@ export function BurstDeck({ burst }: { burst: Burst }): ReactElement {
 const styles = StyleSheet.create({
   footer: {
     justifyContent: 'center',
-    minHeight: 54,
-    paddingVertical: spacing.xs,
+    minHeight: 56,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
     paddingHorizontal: spacing.screen,
   },
 });

@@ -7,7 +7,6 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
 import { CATEGORY_LABELS, getOtherCategory } from '@/lib/categories';
-import { formatCount } from '@/lib/formatCount';
 import { useMissingHistoryCount } from '@/offline/useLibrary';
 
 import { listAddedBooks } from './burstSession';
@@ -76,7 +75,7 @@ function BurstSummary({ burst: { results, restart }, onFinish }: BurstOutcomePro
   return (
     <EmptyState
       books={addedBooks}
-      title={addedBooks.length > 0 ? `${formatCount(addedBooks.length, 'book')} added` : 'All done'}
+      title="Burst complete"
       message="Every answer makes your next three books a better fit."
       action={{ label: "See tonight's books", onPress: onFinish }}
     >

@@ -6,6 +6,7 @@ import type { Category } from '@/api/generated/schema';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text, type TextColor } from '@/components/Text';
 import { CATEGORY_LABELS, getOtherCategory } from '@/lib/categories';
+import { formatCount } from '@/lib/formatCount';
 import { useMissingHistoryCount } from '@/offline/useLibrary';
 import { useTheme } from '@/theme/ThemeProvider';
 import { opacities, sizes, spacing } from '@/theme/tokens';
@@ -50,9 +51,11 @@ export function BurstProgress({
           <StatusText color="accentText" text={CATEGORY_LABELS[category]} />
         </Pressable>
         {missingCount > 0 ? (
-          <StatusText color="textSecondary" text={`${missingCount} to add`} />
+          <StatusText color="textSecondary" text={`${formatCount(missingCount, 'book')} to go`} />
         ) : (
-          addedCount > 0 && <StatusText color="successText" text={`${addedCount} added`} />
+          addedCount > 0 && (
+            <StatusText color="successText" text={`${formatCount(addedCount, 'book')} added`} />
+          )
         )}
       </View>
     </View>
@@ -81,7 +84,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     minHeight: sizes.touchTarget,
     marginRight: 'auto',
-    paddingHorizontal: spacing.md,
+    paddingLeft: spacing.md,
   },
   pressed: { opacity: opacities.pressed },
   status: { textTransform: 'uppercase' },

@@ -7,8 +7,8 @@ import { Skeleton } from '@/components/Skeleton';
 import { radii, spacing } from '@/theme/tokens';
 
 import type { BurstAction } from './burstActions';
-import { BurstCard } from './BurstCard';
-import { VISIBLE_CARD_COUNT, type BurstResult } from './burstSession';
+import { BurstCard, STACK_CARD_COUNT } from './BurstCard';
+import type { BurstResult } from './burstSession';
 
 const MIN_CARD_WIDTH = 56;
 const MAX_CARD_WIDTH = 280;
@@ -38,7 +38,7 @@ export function CardStack({ cards, results, onSwipe }: CardStackProps): ReactEle
   // Later siblings draw on top.
   const layers = [
     ...results.slice(-MOUNTED_RESULT_COUNT).map(({ book, action }) => ({ book, action, depth: 0 })),
-    ...cards.slice(0, VISIBLE_CARD_COUNT).map((book, depth) => ({ book, action: null, depth })),
+    ...cards.slice(0, STACK_CARD_COUNT).map((book, depth) => ({ book, action: null, depth })),
   ].reverse();
 
   return (

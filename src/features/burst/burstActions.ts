@@ -17,7 +17,7 @@ export const ACTION_DIRECTIONS: Record<BurstAction, { x: number; y: number }> = 
   loved: { x: 0, y: -1 },
 };
 
-export const SWIPE_THRESHOLD = 90;
+export const SWIPE_THRESHOLD = 80;
 
 const MIN_SWIPE_DISTANCE = 24;
 const VELOCITY_PROJECTION_SECONDS = 0.12;

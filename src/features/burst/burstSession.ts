@@ -10,7 +10,8 @@ import type { BurstAction } from './burstActions';
 import { skipBook } from './skippedBooksStore';
 
 export const SESSION_CARD_COUNT = 20;
-export const VISIBLE_CARD_COUNT = 3;
+/** The top card and the one that a drag uncovers. Each further card kept delays the adaptation. */
+const VISIBLE_CARD_COUNT = 2;
 
 export interface BurstResult {
   book: Book;
@@ -26,6 +27,8 @@ interface BurstState {
   results: BurstResult[];
   /** The cards seen so far. Receiving cards leaves it unchanged, and so causes no new request. */
   excludedIds: string[];
+  /** The latest argument of `receiveCards`. */
+  receivedBooks: Book[] | null;
 }
 
 export interface BurstSession extends BurstState {
@@ -52,6 +55,7 @@ export function createBurstSession(initialCategory: Category): StoreApi<BurstSes
       decks: { fiction: [], nonfiction: [] },
       results: [],
       excludedIds: [],
+      receivedBooks: null,
 
       applyAction: (action, bookId) => {
         const { category, decks, results } = get();
@@ -78,7 +82,10 @@ export function createBurstSession(initialCategory: Category): StoreApi<BurstSes
         const visibleCards = decks[category].slice(0, VISIBLE_CARD_COUNT);
         const seenIds = listSeenIds(visibleCards, results);
         const newCards = books.filter(({ id }) => !seenIds.includes(id) && !hasCurrentRecord(id));
-        set({ decks: { ...decks, [category]: [...visibleCards, ...newCards] } });
+        set({
+          decks: { ...decks, [category]: [...visibleCards, ...newCards] },
+          receivedBooks: books,
+        });
       },
 
       removeRecordedCards: () => {

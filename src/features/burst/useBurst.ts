@@ -1,4 +1,4 @@
-import { useEffect, useLayoutEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { Book, Category } from '@/api/generated/schema';
@@ -37,8 +37,7 @@ export function useBurst(initialCategory: Category): Burst {
   });
   const libraryDownloadTime = useLibraryQuery().dataUpdatedAt;
 
-  // Before paint, so that an empty deck with a response waiting never shows as exhausted.
-  useLayoutEffect(() => {
+  useEffect(() => {
     if (data) receiveCards(data.items);
   }, [data, receiveCards]);
   // An import or another device can record a book that is already in the deck.
@@ -51,7 +50,7 @@ export function useBurst(initialCategory: Category): Burst {
     if (remainingCount === 0) return 'complete';
     if (cards.length > 0) return 'active';
     if (error && !isFetching) return 'error';
-    return data ? 'exhausted' : 'loading';
+    return data?.items === session.receivedBooks ? 'exhausted' : 'loading';
   }
 
   const answerCount = results.filter(({ action }) => action !== 'skipped').length;

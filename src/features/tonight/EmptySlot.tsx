@@ -35,7 +35,7 @@ export function EmptySlot({ setId, slot }: { setId: string; slot: Slot }): React
         message="You've seen every book that fits."
       >
         <Button
-          size="small"
+          size="compact"
           variant="secondary"
           icon={RefreshCw}
           label="Look again"

@@ -7,14 +7,14 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Book, BookRecords } from '@/api/generated/schema';
-import { Button } from '@/components/Button';
+import { Button, BUTTON_HEIGHTS } from '@/components/Button';
 import { Text } from '@/components/Text';
 import { useBookActions } from '@/features/records/useBookActions';
 import { createStyles } from '@/theme/createStyles';
 import { useTheme } from '@/theme/ThemeProvider';
 import { radii, sizes, spacing } from '@/theme/tokens';
 
-import { ACTION_ROW_HEIGHT, useCardLayout } from './useCardLayout';
+import { useCardLayout } from './useCardLayout';
 
 interface PickActionsProps {
   book: Book;
@@ -31,29 +31,27 @@ export function PickActions({ book, records, onOpen }: PickActionsProps): ReactE
   return (
     <View style={styles.row}>
       <Button
-        size="small"
+        size="compact"
         variant={records.saved ? 'selected' : 'secondary'}
         icon={records.saved ? BookmarkCheck : Bookmark}
         label={saveLabel}
         accessibilityLabel={`${saveLabel} ${book.title}`}
         onPress={() => (records.saved ? remove(book, 'saved') : save(book))}
-        style={styles.button}
       />
       {records.history ? (
         <ReadStatus isLoved={records.history.kind === 'loved'} />
       ) : (
         <Button
-          size="small"
+          size="compact"
           variant="secondary"
           icon={hasDismissIcon ? X : undefined}
           label="Dismiss"
           accessibilityLabel={`Dismiss ${book.title}`}
           onPress={() => dismiss(book)}
-          style={styles.button}
         />
       )}
       <Button
-        size="small"
+        size="compact"
         variant="ghost"
         label="Open"
         accessibilityLabel={`Open ${book.title}`}
@@ -79,14 +77,13 @@ function ReadStatus({ isLoved }: { isLoved: boolean }): ReactElement {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginRight: -spacing.xs },
-  button: { paddingHorizontal: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   open: { minWidth: sizes.touchTarget, marginLeft: 'auto', paddingHorizontal: spacing.xs },
   status: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    minHeight: ACTION_ROW_HEIGHT,
+    minHeight: BUTTON_HEIGHTS.compact,
     paddingHorizontal: spacing.md,
     borderRadius: radii.field,
     backgroundColor: colors.successTint,

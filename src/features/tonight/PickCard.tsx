@@ -44,7 +44,7 @@ function PendingSlot({ slot }: { slot: Slot }): ReactElement {
       slot={slot}
       icon={WifiOff}
       title="New pick on its way"
-      message="It arrives as soon as you're back online."
+      message="It arrives when you reconnect."
     />
   );
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import type { BookRecords, SetItem } from '@/api/generated/schema';
@@ -9,13 +9,12 @@ import { AverageRating } from '@/components/StarRating';
 import { Text } from '@/components/Text';
 import { formatAuthors } from '@/lib/formatAuthors';
 import { opacities, spacing } from '@/theme/tokens';
-import { typography } from '@/theme/typography';
 
 import { PickActions } from './PickActions';
 import { ReasonText } from './ReasonText';
 import { useCardLayout } from './useCardLayout';
 
-const WRAPPED_TITLE_MIN_HEIGHT = typography.heading.lineHeight * 1.5;
+const MAX_SHORT_TITLE_LENGTH = 20;
 
 interface PickContentProps {
   item: SetItem;
@@ -24,11 +23,10 @@ interface PickContentProps {
 
 export function PickContent({ item, records }: PickContentProps): ReactElement {
   const navigation = useNavigation();
-  const { coverWidth, isStacked, hasLargeText } = useCardLayout();
-  // The card has one spare line. The title takes it if it wraps, and otherwise the reason does.
-  const [isTitleWrapped, setIsTitleWrapped] = useState(true);
-  const reasonLineCount = isTitleWrapped ? 1 : 2;
+  const { coverWidth, isStacked, flexDirection, hasFluidHeight } = useCardLayout();
   const { book } = item;
+  const hasLongTitle = book.title.length > MAX_SHORT_TITLE_LENGTH;
+  const titleLineCount = hasLongTitle ? 2 : 1;
 
   const openBook = (): void => navigation.navigate('BookDetail', { bookId: book.id });
   const actions = <PickActions book={book} records={records} onOpen={openBook} />;
@@ -41,7 +39,7 @@ export function PickContent({ item, records }: PickContentProps): ReactElement {
       onPress={openBook}
       style={({ pressed }) => [styles.pick, pressed && styles.pressed]}
     >
-      <View style={styles.row}>
+      <View style={[styles.body, { flexDirection }]}>
         <Cover book={book} width={coverWidth} />
         <View style={styles.column}>
           <View style={styles.badgeRow}>
@@ -52,17 +50,24 @@ export function PickContent({ item, records }: PickContentProps): ReactElement {
             <Text
               role="heading"
               variant="heading"
-              numberOfLines={hasLargeText ? undefined : 2}
-              onLayout={({ nativeEvent }) =>
-                setIsTitleWrapped(nativeEvent.layout.height > WRAPPED_TITLE_MIN_HEIGHT)
-              }
+              numberOfLines={hasFluidHeight ? undefined : titleLineCount}
+              style={hasLongTitle && styles.longTitle}
             >
               {book.title}
             </Text>
-            <Text variant="small" color="textSecondary" numberOfLines={hasLargeText ? 2 : 1}>
+            <Text
+              variant="small"
+              color="textSecondary"
+              numberOfLines={hasFluidHeight ? 2 : 1}
+              style={styles.detail}
+            >
               {formatAuthors(book.authors)}
             </Text>
-            <ReasonText item={item} numberOfLines={hasLargeText ? undefined : reasonLineCount} />
+            <ReasonText
+              item={item}
+              numberOfLines={hasFluidHeight ? undefined : 2}
+              style={styles.detail}
+            />
           </View>
           {!isStacked && actions}
         </View>
@@ -75,8 +80,8 @@ export function PickContent({ item, records }: PickContentProps): ReactElement {
 const styles = StyleSheet.create({
   pick: { gap: spacing.sm },
   pressed: { opacity: opacities.pressed },
-  row: { flexDirection: 'row', gap: spacing.md },
-  column: { flex: 1 },
+  body: { gap: spacing.md },
+  column: { flexGrow: 1, flexShrink: 1 },
   badgeRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -84,5 +89,8 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  text: { flexGrow: 1, justifyContent: 'center' },
+  // Two lines of title, the author and two lines of reason fit beside the cover.
+  text: { flexGrow: 1, justifyContent: 'center', gap: 1 },
+  longTitle: { fontSize: 15.5, lineHeight: 17 },
+  detail: { lineHeight: 16 },
 });

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { RecommendationSet } from '@/api/generated/schema';
-import { Button } from '@/components/Button';
+import { Button, BUTTON_HEIGHTS } from '@/components/Button';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { Skeleton } from '@/components/Skeleton';
 import { SLOT_LABELS, SLOTS } from '@/features/sets/slots';
@@ -14,8 +14,6 @@ import { EmptySlot } from './EmptySlot';
 import { PickCard } from './PickCard';
 import { SlotFrame } from './SlotFrame';
 import { SlotSkeleton } from './SlotPlaceholder';
-
-const BUTTON_HEIGHT = 48;
 
 interface SetViewProps {
   set: RecommendationSet;
@@ -63,7 +61,7 @@ export function SetSkeleton(): ReactElement {
           <SlotSkeleton slot={slot} />
         </SlotFrame>
       ))}
-      <Skeleton height={BUTTON_HEIGHT} radius={radii.button} />
+      <Skeleton height={BUTTON_HEIGHTS.medium} radius={radii.button} />
     </View>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Slot } from '@/api/generated/schema';
+import { BUTTON_HEIGHTS } from '@/components/Button';
 import { COVER_HEIGHT_RATIO } from '@/components/cover/Cover';
 import { Skeleton } from '@/components/Skeleton';
 import { SlotBadge } from '@/components/SlotBadge';
@@ -12,7 +13,7 @@ import { createStyles } from '@/theme/createStyles';
 import { useTheme } from '@/theme/ThemeProvider';
 import { radii, sizes, spacing } from '@/theme/tokens';
 
-import { ACTION_ROW_HEIGHT, useCardLayout } from './useCardLayout';
+import { useCardLayout } from './useCardLayout';
 
 interface SlotNoticeProps {
   slot: Slot;
@@ -32,9 +33,9 @@ export function SlotNotice({
 }: SlotNoticeProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
-  const { coverWidth } = useCardLayout();
+  const { coverWidth, flexDirection } = useCardLayout();
   return (
-    <View style={styles.row}>
+    <View style={[styles.body, { flexDirection }]}>
       <View
         style={[styles.outline, { width: coverWidth, height: coverWidth * COVER_HEIGHT_RATIO }]}
       >
@@ -56,16 +57,16 @@ export function SlotNotice({
 
 export function SlotSkeleton({ slot }: { slot: Slot }): ReactElement {
   const styles = useStyles();
-  const { coverWidth, isStacked } = useCardLayout();
+  const { coverWidth, isStacked, flexDirection } = useCardLayout();
   const actions = (
     <View style={styles.actions}>
-      <Skeleton width={70} height={ACTION_ROW_HEIGHT} radius={radii.field} />
-      <Skeleton width={86} height={ACTION_ROW_HEIGHT} radius={radii.field} />
+      <Skeleton width={70} height={BUTTON_HEIGHTS.compact} radius={radii.field} />
+      <Skeleton width={86} height={BUTTON_HEIGHTS.compact} radius={radii.field} />
     </View>
   );
   return (
     <View style={styles.skeleton}>
-      <View style={styles.row}>
+      <View style={[styles.body, { flexDirection }]}>
         <Skeleton
           width={coverWidth}
           height={coverWidth * COVER_HEIGHT_RATIO}
@@ -87,8 +88,8 @@ export function SlotSkeleton({ slot }: { slot: Slot }): ReactElement {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  row: { flexDirection: 'row', gap: spacing.md },
-  column: { flex: 1 },
+  body: { gap: spacing.md },
+  column: { flexGrow: 1, flexShrink: 1 },
   text: { flexGrow: 1, justifyContent: 'center', paddingVertical: spacing.xs },
   actions: { flexDirection: 'row', gap: 6 },
   skeleton: { gap: spacing.sm },

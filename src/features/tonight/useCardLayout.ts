@@ -1,10 +1,10 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
+import { BUTTON_HEIGHTS } from '@/components/Button';
 import { COVER_HEIGHT_RATIO } from '@/components/cover/Cover';
+import { useHasLargeText } from '@/components/useHasLargeText';
 import { spacing } from '@/theme/tokens';
-
-export const ACTION_ROW_HEIGHT = 40;
 
 const MIN_INLINE_ACTIONS_WIDTH = 370;
 const MIN_ACTION_ICONS_WIDTH = 390;
@@ -17,23 +17,27 @@ export interface CardLayout {
   contentHeight: number;
   /** The actions have a row of their own below the cover. */
   isStacked: boolean;
+  /** Large text needs the card's full width, so the cover goes above it. */
+  flexDirection: 'row' | 'column';
   hasDismissIcon: boolean;
   /** The card grows with its text instead of truncating it. */
-  hasLargeText: boolean;
+  hasFluidHeight: boolean;
 }
 
 export function useCardLayout(): CardLayout {
   const { width } = useSafeAreaFrame();
-  const hasLargeText = useWindowDimensions().fontScale > MAX_FIXED_HEIGHT_FONT_SCALE;
-  const isStacked = hasLargeText || width < MIN_INLINE_ACTIONS_WIDTH;
-  const inlineCoverWidth = width < MIN_LARGE_COVER_WIDTH ? 94 : 104;
+  const hasLargeText = useHasLargeText();
+  const hasFluidHeight = useWindowDimensions().fontScale > MAX_FIXED_HEIGHT_FONT_SCALE;
+  const isStacked = hasFluidHeight || width < MIN_INLINE_ACTIONS_WIDTH;
+  const inlineCoverWidth = width < MIN_LARGE_COVER_WIDTH ? 96 : 106;
   const coverWidth = isStacked ? 76 : inlineCoverWidth;
-  const actionsHeight = isStacked ? spacing.sm + ACTION_ROW_HEIGHT : 0;
+  const actionsHeight = isStacked ? spacing.sm + BUTTON_HEIGHTS.compact : 0;
   return {
     coverWidth,
     contentHeight: coverWidth * COVER_HEIGHT_RATIO + actionsHeight,
     isStacked,
+    flexDirection: hasLargeText ? 'column' : 'row',
     hasDismissIcon: isStacked || width >= MIN_ACTION_ICONS_WIDTH,
-    hasLargeText,
+    hasFluidHeight,
   };
 }

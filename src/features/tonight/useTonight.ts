@@ -28,7 +28,13 @@ export function useTonight(category: Category): Tonight {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
-  const { data: active, error: queryError, isFetching, refetch } = useActiveSet(category);
+  const {
+    data: active,
+    error: queryError,
+    isFetching,
+    dataUpdatedAt,
+    refetch,
+  } = useActiveSet(category);
   const { mutate, reset, isPending, variables, error: mutationError } = useNewSet();
   const missingCount =
     useMissingHistoryCount() ?? (active ? MIN_HISTORY_COUNT - active.history_entry_count : 0);
@@ -46,7 +52,7 @@ export function useTonight(category: Category): Tonight {
     if (!needsSet || !canGenerate || lastAttemptKey.current === attemptKey) return;
     lastAttemptKey.current = attemptKey;
     mutate(category);
-  }, [isFocused, needsSet, canGenerate, attemptKey, category, mutate]);
+  }, [isFocused, needsSet, canGenerate, attemptKey, dataUpdatedAt, category, mutate]);
 
   function getState(): TonightState {
     if (missingCount > 0) return { status: 'historyTooShort', missingCount };
