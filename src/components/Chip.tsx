@@ -52,7 +52,12 @@ export function Chip({ label, icon, iconColor, isSelected, onPress }: ChipProps)
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  target: { justifyContent: 'center', minHeight: sizes.touchTarget, maxWidth: '100%' },
+  target: {
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    maxWidth: '100%',
+    paddingVertical: spacing.xs,
+  },
   pressed: { opacity: opacities.pressed },
   chip: {
     flexDirection: 'row',

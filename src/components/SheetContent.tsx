@@ -4,14 +4,16 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles } from '@/theme/createStyles';
-import { spacing } from '@/theme/tokens';
+import { radii, spacing } from '@/theme/tokens';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useHasLargeText } from './useHasLargeText';
 
 interface SheetContentProps {
   title: string;
   subtitle?: string;
+  /** Decorative; omitted when large text needs the width. */
   leading?: ReactNode;
   onClose?: () => void;
   children: ReactNode;
@@ -26,6 +28,7 @@ export function SheetContent({
   children,
 }: SheetContentProps): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const { bottom } = useSafeAreaInsets();
   return (
     <ScrollView
@@ -37,7 +40,7 @@ export function SheetContent({
       contentContainerStyle={[styles.content, { paddingBottom: bottom + spacing.xl }]}
     >
       <View style={styles.header}>
-        {leading}
+        {!hasLargeText && leading}
         <View style={styles.titles}>
           <Text role="heading" variant="title">
             {title}
@@ -56,7 +59,12 @@ export function SheetContent({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  sheet: { flexGrow: 0, backgroundColor: colors.card },
+  sheet: {
+    flexGrow: 0,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+    backgroundColor: colors.card,
+  },
   content: { gap: spacing.xl, paddingTop: spacing.section, paddingHorizontal: spacing.screen },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   titles: { flex: 1 },

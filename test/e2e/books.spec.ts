@@ -42,12 +42,17 @@ test('a catalog book without ratings shows "No ratings yet"', async ({ page }) =
 test('a saved book marked read with 4 stars is in Saved and Read, and not in the next set', async ({
   page,
 }) => {
+  // A reader with the same history shows which book the second set would otherwise offer.
+  const controlReader = await createReader({ lovedBookCount: 5 });
+  await controlReader.api.post('/sets?category=fiction');
+  const controlSet = await controlReader.api.post<RecommendationSet>('/sets?category=fiction');
+  const { id, title } = controlSet.data.items[0]!.book;
   const reader = await createReader({ lovedBookCount: 5 });
-  await reader.api.put('/saved/piranesi-clarke');
+  await reader.api.put(`/saved/${id}`);
   await openApp(page, reader);
   await expect(getButton(page, /^Open /)).toHaveCount(3);
 
-  await openBook(page, 'Piranesi');
+  await openBook(page, title);
   await getButton(page, 'Mark read').click();
   await page.getByRole('radiogroup', { name: 'Rating', exact: true }).getByLabel('4 stars').click();
   await getButton(page, 'Add to Read').click();
@@ -55,16 +60,16 @@ test('a saved book marked read with 4 stars is in Saved and Read, and not in the
 
   await page.getByRole('tab', { name: 'Library' }).click();
   await page.getByRole('tab', { name: 'Saved 1' }).click();
-  await expect(getButton(page, /^Piranesi by/)).toBeVisible();
+  await expect(page.getByRole('button', { name: `${title} by ` })).toBeVisible();
   await page.getByRole('tab', { name: 'Read 6' }).click();
-  await expect(getButton(page, /^Piranesi by Susanna Clarke, 4 stars/)).toBeVisible();
+  await expect(page.getByRole('button', { name: `${title} by ` })).toHaveAccessibleName(/4 stars/);
 
   await page.getByRole('tab', { name: 'Tonight' }).click();
   const response = page.waitForResponse(/\/sets\?/);
   await getButton(page, /^New set/).click();
   const { items } = (await (await response).json()) as RecommendationSet;
   expect(items).toHaveLength(3);
-  expect(items.map(({ book }) => book.id)).not.toContain('piranesi-clarke');
+  expect(items.map(({ book }) => book.id)).not.toContain(id);
 });
 
 test('the sheet stores Loved and the finish date', async ({ page }) => {

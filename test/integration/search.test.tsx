@@ -4,7 +4,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { httpClient } from '@/api/client';
 import { signOut } from '@/auth/signIn';
 
-import { enterSearchText, launchSearch, pressButton } from '../support/bookScreens';
+import { enterSearchText, launchSearch, pressButton, selectTab } from '../support/bookScreens';
 import { TestDevice } from '../support/TestDevice';
 
 const EMMA_ROW = 'Emma by Jane Austen, 1990';
@@ -171,7 +171,7 @@ describe('suggestions', () => {
     await addRecentSearch();
     await device.restart();
     await device.waitUntilIdle();
-    fireEvent.press(screen.getByLabelText('Search'));
+    await selectTab(screen.getByLabelText('Search'));
 
     await pressButton('emm');
 

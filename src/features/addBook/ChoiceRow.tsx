@@ -24,19 +24,22 @@ export function ChoiceRow<Value extends string>({
       <Text variant="smallMedium" color="textSecondary" style={styles.label}>
         {label}
       </Text>
-      {options.map((option) => (
-        <Chip
-          key={option.value}
-          label={option.label}
-          isSelected={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
-      ))}
+      <View style={styles.options}>
+        {options.map((option) => (
+          <Chip
+            key={option.value}
+            label={option.label}
+            isSelected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  options: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, maxWidth: '100%' },
   label: { minWidth: 64 },
 });

@@ -7,6 +7,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
 import { Text } from '@/components/Text';
+import { useHasLargeText } from '@/components/useHasLargeText';
 import { useBookActions } from '@/features/records/useBookActions';
 import { useBookRecords } from '@/offline/useLibrary';
 import { radii, spacing } from '@/theme/tokens';
@@ -14,9 +15,10 @@ import { radii, spacing } from '@/theme/tokens';
 export function DismissedNotice({ book }: { book: BookSummary }): ReactElement | null {
   const { dismissed } = useBookRecords(book.id);
   const { remove } = useBookActions();
+  const hasLargeText = useHasLargeText();
   if (!dismissed) return null;
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, !hasLargeText && styles.row]}>
       <IconTile icon={EyeOff} tone="warning" />
       <View style={styles.text}>
         <Text variant="smallStrong">You dismissed this book</Text>
@@ -36,11 +38,10 @@ export function DismissedNotice({ book }: { book: BookSummary }): ReactElement |
 
 const styles = StyleSheet.create({
   card: {
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.md,
     padding: spacing.md,
     borderRadius: radii.button,
   },
-  text: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  text: { flexGrow: 1, flexShrink: 1 },
 });

@@ -7,17 +7,19 @@ import { Cover, COVER_HEIGHT_RATIO } from '@/components/cover/Cover';
 import { SectionLabel } from '@/components/SectionLabel';
 import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
+import { useHasLargeText } from '@/components/useHasLargeText';
 import { formatAuthors } from '@/lib/formatAuthors';
 import type { RootScreenProps } from '@/navigation/types';
 import { opacities, radii, spacing } from '@/theme/tokens';
 
-const COVER_WIDTH = 96;
+const COVER_WIDTHS = { regular: 96, largeText: 148 };
 const SKELETON_KEYS = [1, 2, 3, 4];
 
 /** Renders nothing if the list is empty or fails to load. */
 export function SimilarBooks({ bookId }: { bookId: string }): ReactElement | null {
   const navigation = useNavigation<RootScreenProps<'BookDetail'>['navigation']>();
   const { data: books, isPending } = useSimilarBooks(bookId);
+  const coverWidth = COVER_WIDTHS[useHasLargeText() ? 'largeText' : 'regular'];
   if (!isPending && !books?.length) return null;
 
   return (
@@ -33,8 +35,8 @@ export function SimilarBooks({ bookId }: { bookId: string }): ReactElement | nul
           SKELETON_KEYS.map((key) => (
             <Skeleton
               key={key}
-              width={COVER_WIDTH}
-              height={COVER_WIDTH * COVER_HEIGHT_RATIO}
+              width={coverWidth}
+              height={coverWidth * COVER_HEIGHT_RATIO}
               radius={radii.cover}
             />
           ))}
@@ -44,9 +46,9 @@ export function SimilarBooks({ bookId }: { bookId: string }): ReactElement | nul
             role="button"
             aria-label={`${book.title} by ${formatAuthors(book.authors)}`}
             onPress={() => navigation.push('BookDetail', { bookId: book.id })}
-            style={({ pressed }) => [styles.book, pressed && styles.pressed]}
+            style={({ pressed }) => [styles.book, { width: coverWidth }, pressed && styles.pressed]}
           >
-            <Cover book={book} width={COVER_WIDTH} />
+            <Cover book={book} width={coverWidth} />
             <Text variant="smallMedium" numberOfLines={2}>
               {book.title}
             </Text>
@@ -61,6 +63,6 @@ const styles = StyleSheet.create({
   section: { gap: spacing.md },
   scrollView: { marginHorizontal: -spacing.screen },
   books: { gap: spacing.md, paddingHorizontal: spacing.screen },
-  book: { gap: spacing.sm, width: COVER_WIDTH },
+  book: { gap: spacing.sm },
   pressed: { opacity: opacities.pressed },
 });

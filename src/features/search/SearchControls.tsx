@@ -9,6 +9,7 @@ import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 import { spacing } from '@/theme/tokens';
+import { fontScaleLimits } from '@/theme/typography';
 
 import type { SearchInput } from './useSearchInput';
 
@@ -59,6 +60,7 @@ export function SearchControls({ input }: { input: SearchInput }): ReactElement 
             variant="small"
             color="accentText"
             align="right"
+            maxFontSizeMultiplier={fontScaleLimits.compact}
             style={styles.hint}
           >
             Type at least {MIN_SEARCH_LENGTH} characters

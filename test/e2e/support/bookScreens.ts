@@ -16,5 +16,8 @@ export async function searchBooks(page: Page, text: string) {
 /** Opens Book detail through a title search. */
 export async function openBook(page: Page, title: string) {
   await searchBooks(page, title);
-  await getButton(page, new RegExp(`^${title} by `)).click();
+  await page
+    .getByRole('button', { name: `${title} by ` })
+    .first()
+    .click();
 }

@@ -5,6 +5,7 @@ import {
   launchBookDetail,
   launchSearch,
   pressButton,
+  selectTab,
 } from '../../support/bookScreens';
 import { TestDevice } from '../../support/TestDevice';
 
@@ -40,13 +41,13 @@ test('a saved book marked read with 4 stars is in Saved and Read, and not in the
   await pressButton('Add to Read');
   await pressButton('Back');
 
-  fireEvent.press(screen.getByLabelText('Library'));
-  fireEvent.press(await screen.findByRole('tab', { name: 'Saved 1' }));
+  await selectTab(screen.getByLabelText('Library'));
+  await selectTab(await screen.findByRole('tab', { name: 'Saved 1' }));
   expect(await screen.findByLabelText(/^Emma by Jane Austen/)).toBeOnTheScreen();
-  fireEvent.press(screen.getByRole('tab', { name: 'Read 6' }));
+  await selectTab(screen.getByRole('tab', { name: 'Read 6' }));
   expect(await screen.findByLabelText(/^Emma by Jane Austen, 4 stars/)).toBeOnTheScreen();
 
-  fireEvent.press(screen.getByLabelText('Tonight'));
+  await selectTab(screen.getByLabelText('Tonight'));
   await pressButton(/^New set/);
   expect(await screen.findByLabelText('Open Lolly Willowes')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Open Emma')).toBeNull();
