@@ -20,7 +20,9 @@ export const bookNeighbors = pgTable('book_neighbors', {
   lifts: float32Array().notNull(),
   /** Per neighbor: the part of the lift that the other neighbors do not explain. */
   coefficients: float32Array().notNull(),
-  /** For Book Burst: with each of the most liked books, by number. Empty unless it is one of them. */
+  /** Only for the most liked books, else 0: the share of all readers who read the book. */
+  read_share: real().notNull(),
+  /** Only for the most liked books, else empty: with having read each of them, by number. */
   covariances: float32Array().notNull(),
 });
 

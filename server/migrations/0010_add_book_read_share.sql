@@ -1,0 +1,1 @@
+ALTER TABLE "book_neighbors" ADD COLUMN "read_share" real NOT NULL;
