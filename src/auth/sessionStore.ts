@@ -84,6 +84,11 @@ export function useIsSignedIn(): boolean {
   return useSessionStore((state) => state.session !== null);
 }
 
+/** True when the reader is neither signed in nor browsing as a guest. */
+export function useIsSignedOut(): boolean {
+  return useSessionStore(({ session, isGuest }) => !session && !isGuest);
+}
+
 export function useProfile(): Profile | null {
   return useSessionStore((state) => state.session?.profile ?? null);
 }

@@ -1,11 +1,15 @@
-import { NavigationContainer, type LinkingOptions } from '@react-navigation/native';
+import {
+  NavigationContainer,
+  useNavigationContainerRef,
+  type LinkingOptions,
+} from '@react-navigation/native';
 import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
 
-import { useSessionStore } from '@/auth/sessionStore';
+import { useIsSignedOut } from '@/auth/sessionStore';
 import { usePlatformServices } from '@/platform/PlatformServicesContext';
 import { AddBookScreen } from '@/screens/AddBookScreen';
 import { AddToLibraryScreen } from '@/screens/AddToLibraryScreen';
@@ -44,9 +48,8 @@ export function RootNavigator(): ReactElement {
   const theme = useNavigationTheme();
   const styles = useStyles();
   const { stackScreenOptions, sheetScreenOptions } = usePlatformServices();
-  const initialRouteName = useSessionStore(({ session, isGuest }) =>
-    session || isGuest ? 'Tabs' : 'Welcome',
-  );
+  const initialRouteName = useIsSignedOut() ? 'Welcome' : 'Tabs';
+  const navigationRef = useNavigationContainerRef<RootStackParamList>();
   const linking = useMemo(
     (): LinkingOptions<RootStackParamList> => ({
       prefixes: ['tercet://'],
@@ -56,7 +59,12 @@ export function RootNavigator(): ReactElement {
   );
 
   return (
-    <NavigationContainer theme={theme} linking={linking} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      linking={linking}
+      documentTitle={{ enabled: false }}
+    >
       <Stack.Navigator initialRouteName={initialRouteName} screenOptions={{ headerShown: false }}>
         <Stack.Group screenOptions={{ contentStyle: styles.screen, ...stackScreenOptions }}>
           <Stack.Screen name="Welcome" component={WelcomeScreen} />
@@ -91,7 +99,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="ConfirmDeleteAccount" component={ConfirmDeleteAccountScreen} />
         </Stack.Group>
       </Stack.Navigator>
-      <SessionRouter />
+      <SessionRouter navigation={navigationRef} />
     </NavigationContainer>
   );
 }

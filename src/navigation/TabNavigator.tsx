@@ -3,7 +3,7 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
-import Library from 'lucide-react-native/icons/library';
+import Library from 'lucide-react-native/icons/library-big';
 import MoonStar from 'lucide-react-native/icons/moon-star';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';

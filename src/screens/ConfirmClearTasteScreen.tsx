@@ -7,10 +7,12 @@ import { useClearTaste } from '@/api/hooks/useTaste';
 import { ConfirmationContent } from '@/components/ConfirmationContent';
 import { InlineAlert } from '@/components/InlineAlert';
 import type { RootScreenProps } from '@/navigation/types';
+import { useCloseSheet } from '@/navigation/useCloseSheet';
 
 export function ConfirmClearTasteScreen({
   navigation,
 }: RootScreenProps<'ConfirmClearTaste'>): ReactElement {
+  const closeSheet = useCloseSheet();
   const clearTaste = useClearTaste();
 
   if (clearTaste.isSuccess) {
@@ -22,7 +24,7 @@ export function ConfirmClearTasteScreen({
         confirmLabel="Start Book Burst"
         cancelLabel="Not now"
         onConfirm={() => navigation.replace('Burst')}
-        onCancel={() => navigation.goBack()}
+        onCancel={closeSheet}
       />
     );
   }
@@ -36,7 +38,7 @@ export function ConfirmClearTasteScreen({
       isDestructive
       isLoading={clearTaste.isPending}
       onConfirm={() => clearTaste.mutate()}
-      onCancel={() => navigation.goBack()}
+      onCancel={closeSheet}
     >
       {clearTaste.isError && <InlineAlert message={getErrorMessage(clearTaste.error)} />}
     </ConfirmationContent>

@@ -9,11 +9,10 @@ import { ConfirmationContent } from '@/components/ConfirmationContent';
 import { InlineAlert } from '@/components/InlineAlert';
 import { openLink } from '@/components/openLink';
 import { STORE } from '@/features/premium/storeLinks';
-import type { RootScreenProps } from '@/navigation/types';
+import { useCloseSheet } from '@/navigation/useCloseSheet';
 
-export function ConfirmDeleteAccountScreen({
-  navigation,
-}: RootScreenProps<'ConfirmDeleteAccount'>): ReactElement {
+export function ConfirmDeleteAccountScreen(): ReactElement {
+  const closeSheet = useCloseSheet();
   const profile = useProfile();
   const deleteAccount = useDeleteAccount();
 
@@ -26,7 +25,7 @@ export function ConfirmDeleteAccountScreen({
       isDestructive
       isLoading={deleteAccount.isPending}
       onConfirm={() => deleteAccount.mutate()}
-      onCancel={() => navigation.goBack()}
+      onCancel={closeSheet}
     >
       <InlineAlert
         tone="warning"

@@ -4,11 +4,10 @@ import type { ReactElement } from 'react';
 import { signOut } from '@/auth/signIn';
 import { ConfirmationContent } from '@/components/ConfirmationContent';
 import { UnsentWritesWarning } from '@/features/auth/UnsentWritesWarning';
-import type { RootScreenProps } from '@/navigation/types';
+import { useCloseSheet } from '@/navigation/useCloseSheet';
 
-export function ConfirmSignOutScreen({
-  navigation,
-}: RootScreenProps<'ConfirmSignOut'>): ReactElement {
+export function ConfirmSignOutScreen(): ReactElement {
+  const closeSheet = useCloseSheet();
   return (
     <ConfirmationContent
       icon={LogOut}
@@ -16,7 +15,7 @@ export function ConfirmSignOutScreen({
       message="Your books and your taste stay in your account for next time."
       confirmLabel="Yes, sign out"
       onConfirm={signOut}
-      onCancel={() => navigation.goBack()}
+      onCancel={closeSheet}
     >
       <UnsentWritesWarning />
     </ConfirmationContent>

@@ -1,30 +1,49 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { useProfile } from '@/auth/sessionStore';
 import { Button } from '@/components/Button';
-import { NavigationBar } from '@/components/NavigationBar';
-import { Screen } from '@/components/Screen';
 import { showToast } from '@/components/toast/toastStore';
-import { PasswordSteps } from '@/features/auth/PasswordSteps';
+import { AuthLayout } from '@/features/auth/AuthLayout';
+import { hasRecentLinkVerification } from '@/features/auth/hasRecentLinkVerification';
+import { PasswordForm } from '@/features/auth/PasswordForm';
+import { PasswordLinkStep } from '@/features/auth/PasswordLinkStep';
 import type { RootScreenProps } from '@/navigation/types';
+import { useCloseSheet } from '@/navigation/useCloseSheet';
 
-export function PasswordScreen({ navigation, route }: RootScreenProps<'Password'>): ReactElement {
-  const profile = useProfile();
-  const close = (): void => navigation.goBack();
+export function PasswordScreen({ route }: RootScreenProps<'Password'>): ReactElement | null {
+  // Saving changes the profile while this screen is still closing.
+  const [profile] = useState(useProfile());
+  const [isLinkVerified] = useState(hasRecentLinkVerification);
+  const [needsLink, setNeedsLink] = useState(!isLinkVerified && !profile?.has_password);
+  const isOffer = route.params?.isOffer ?? false;
+  const close = useCloseSheet();
 
   function handleSaved(): void {
     close();
     showToast({ message: 'Password saved' });
   }
 
+  if (!profile) return null;
+  if (needsLink) return <PasswordLinkStep email={profile.email} onBack={close} />;
   return (
-    <Screen>
-      {route.params?.isOffer ? (
-        <NavigationBar trailing={<Button variant="secondary" label="Not now" onPress={close} />} />
-      ) : (
-        <NavigationBar onBack={close} />
+    <AuthLayout
+      title={profile.has_password ? 'Pick a new password.' : 'Add a password.'}
+      message={
+        profile.has_password
+          ? 'Your other devices will be signed out.'
+          : 'Skip the inbox next time. Email links will keep working too.'
+      }
+      onBack={isOffer ? undefined : close}
+    >
+      <PasswordForm
+        needsCurrentPassword={!isLinkVerified}
+        onSaved={handleSaved}
+        onVerificationExpired={() => setNeedsLink(true)}
+      />
+      {isOffer && <Button size="large" variant="secondary" label="Not now" onPress={close} />}
+      {!isLinkVerified && (
+        <Button variant="ghost" label="Forgot your password?" onPress={() => setNeedsLink(true)} />
       )}
-      {profile && <PasswordSteps profile={profile} onSaved={handleSaved} />}
-    </Screen>
+    </AuthLayout>
   );
 }

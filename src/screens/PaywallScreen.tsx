@@ -2,11 +2,13 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Button } from '@/components/Button';
 import { Gradient } from '@/components/Gradient';
 import { IconButton } from '@/components/IconButton';
 import { NavigationBar } from '@/components/NavigationBar';
 import { Screen } from '@/components/Screen';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
+import { useHasLargeText } from '@/components/useHasLargeText';
 import { useHeaderCollapse } from '@/components/useHeaderCollapse';
 import { PlanComparison } from '@/features/premium/PlanComparison';
 import { PremiumPitch } from '@/features/premium/PremiumPitch';
@@ -23,6 +25,9 @@ export function PaywallScreen({ navigation }: RootScreenProps<'Paywall'>): React
   const { isCollapsed, onScroll } = useHeaderCollapse();
   const productQuery = usePremiumProduct();
   const paywall = usePaywall();
+  // With large text, pinned controls would leave no room to scroll the rest.
+  const hasLargeText = useHasLargeText();
+  const controls = <PurchaseControls productQuery={productQuery} paywall={paywall} />;
 
   return (
     <Screen>
@@ -30,7 +35,17 @@ export function PaywallScreen({ navigation }: RootScreenProps<'Paywall'>): React
         <Gradient color={colors.accent} opacity={0.4} />
       </View>
       <NavigationBar
-        title="Tercet Premium"
+        title="Premium"
+        trailing={
+          <Button
+            size="small"
+            variant="secondary"
+            label="Restore"
+            isDisabled={paywall.isBuying}
+            isLoading={paywall.isRestoring}
+            onPress={paywall.restore}
+          />
+        }
         isCollapsed={isCollapsed}
         leading={
           <IconButton icon={X} accessibilityLabel="Close" onPress={() => navigation.goBack()} />
@@ -39,14 +54,16 @@ export function PaywallScreen({ navigation }: RootScreenProps<'Paywall'>): React
       <ScreenScrollView onScroll={onScroll} contentContainerStyle={styles.content}>
         <PremiumPitch />
         <PlanComparison />
-        <SubscriptionTerms paywall={paywall} />
+        {hasLargeText && <View style={styles.fullWidth}>{controls}</View>}
+        <SubscriptionTerms />
       </ScreenScrollView>
-      <PurchaseControls productQuery={productQuery} paywall={paywall} />
+      {!hasLargeText && controls}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   backdrop: { position: 'absolute', top: 0, right: 0, left: 0, height: '55%' },
+  fullWidth: { marginHorizontal: -spacing.screen },
   content: { justifyContent: 'center', gap: spacing.xl, paddingBottom: spacing.sm },
 });

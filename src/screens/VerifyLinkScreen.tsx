@@ -1,9 +1,8 @@
-import Link2Off from 'lucide-react-native/icons/link-2-off';
 import type { ReactElement } from 'react';
 
-import { EmptyState } from '@/components/EmptyState';
-import { Screen } from '@/components/Screen';
-import { ScreenScrollView } from '@/components/ScreenScrollView';
+import { Button } from '@/components/Button';
+import { InlineAlert } from '@/components/InlineAlert';
+import { AuthLayout } from '@/features/auth/AuthLayout';
 import { SignInProgress } from '@/features/auth/SignInProgress';
 import { SwitchAccountPrompt } from '@/features/auth/SwitchAccountPrompt';
 import { useLinkSignIn } from '@/features/auth/useLinkSignIn';
@@ -14,23 +13,17 @@ export function VerifyLinkScreen({
   route,
 }: RootScreenProps<'VerifyLink'>): ReactElement {
   const signIn = useLinkSignIn(route.params?.token ?? '');
-  return (
-    <Screen hasTopInset>
-      <ScreenScrollView>
-        {signIn.status === 'verifying' && <SignInProgress />}
-        {signIn.status === 'conflict' && (
-          <SwitchAccountPrompt session={signIn.session} currentEmail={signIn.currentEmail} />
-        )}
-        {signIn.status === 'failed' && (
-          <EmptyState
-            icon={Link2Off}
-            tone="warning"
-            title="That link didn't work"
-            message={`${signIn.message} You're still signed in.`}
-            action={{ label: 'Continue', onPress: () => navigation.goBack() }}
-          />
-        )}
-      </ScreenScrollView>
-    </Screen>
-  );
+  switch (signIn.status) {
+    case 'verifying':
+      return <SignInProgress />;
+    case 'conflict':
+      return <SwitchAccountPrompt session={signIn.session} currentEmail={signIn.currentEmail} />;
+    case 'failed':
+      return (
+        <AuthLayout title="That link didn't work." message="You're still signed in.">
+          <InlineAlert message={signIn.message} />
+          <Button size="large" label="Continue" onPress={() => navigation.goBack()} />
+        </AuthLayout>
+      );
+  }
 }

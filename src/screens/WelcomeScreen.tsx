@@ -1,5 +1,4 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
   continueAsGuest,
@@ -10,22 +9,18 @@ import {
 import type { LinkRequest } from '@/auth/signIn';
 import { Button } from '@/components/Button';
 import { InlineAlert } from '@/components/InlineAlert';
-import { NAVIGATION_BAR_HEIGHT, NavigationBar } from '@/components/NavigationBar';
-import { Screen } from '@/components/Screen';
-import { FormLayout } from '@/features/auth/FormLayout';
+import { AuthLayout } from '@/features/auth/AuthLayout';
 import { LinkSentMessage } from '@/features/auth/LinkSentMessage';
 import { LinkSentPanel } from '@/features/auth/LinkSentPanel';
+import { formatPitch } from '@/features/welcome/formatPitch';
 import { SignInForm } from '@/features/welcome/SignInForm';
-import { StatusBarScrim } from '@/features/welcome/StatusBarScrim';
 import { useAndroidBack } from '@/features/welcome/useAndroidBack';
-import { WelcomeHero } from '@/features/welcome/WelcomeHero';
-import { WelcomePitch } from '@/features/welcome/WelcomePitch';
 import type { RootScreenProps } from '@/navigation/types';
 
 export function WelcomeScreen({ navigation, route }: RootScreenProps<'Welcome'>): ReactElement {
-  const { top } = useSafeAreaInsets();
+  const pendingAction = useSessionStore((state) => state.pendingAction);
   const hasExpired = useSessionStore((state) => state.hasExpired);
-  const [isGuest] = useState(() => useSessionStore.getState().isGuest);
+  const [hasOpener] = useState(() => navigation.getState().routes[0]?.key !== route.key);
   const [sentRequest, setSentRequest] = useState<LinkRequest | null>(null);
   const [lastEmail, setLastEmail] = useState('');
   const linkError = route.params?.linkError;
@@ -55,42 +50,33 @@ export function WelcomeScreen({ navigation, route }: RootScreenProps<'Welcome'>)
 
   function browseAsGuest(): void {
     continueAsGuest();
-    if (isGuest) navigation.goBack();
+    if (hasOpener) navigation.goBack();
     else navigation.replace('Tabs');
   }
 
   return (
-    <Screen>
-      <FormLayout
-        overlayHeight={top + (isGuest ? NAVIGATION_BAR_HEIGHT : 0)}
-        intro={
-          <WelcomeHero
-            title={sentRequest ? 'Check your inbox.' : 'Three books.\nOne is your next.'}
-          >
-            {sentRequest ? <LinkSentMessage request={sentRequest} /> : <WelcomePitch />}
-          </WelcomeHero>
-        }
-      >
-        {linkError && <InlineAlert message={linkError} />}
-        {hasExpired && !linkError && !sentRequest && (
-          <InlineAlert tone="warning" message="Your session has ended. Sign in again." />
-        )}
-        {sentRequest ? (
-          <>
-            <LinkSentPanel request={sentRequest} onAttempt={clearLinkError} />
-            <Button variant="ghost" label="Use a different address" onPress={showForm} />
-          </>
-        ) : (
-          <SignInForm
-            defaultEmail={lastEmail}
-            onAttempt={clearLinkError}
-            onLinkSent={showInboxStep}
-            onBrowse={browseAsGuest}
-          />
-        )}
-      </FormLayout>
-      <StatusBarScrim />
-      {isGuest && <NavigationBar isOverlay onBack={() => navigation.goBack()} />}
-    </Screen>
+    <AuthLayout
+      title={sentRequest ? 'Check your inbox.' : 'Three books.\nOne is your next.'}
+      message={sentRequest ? <LinkSentMessage request={sentRequest} /> : formatPitch(pendingAction)}
+      onBack={hasOpener ? () => navigation.goBack() : undefined}
+    >
+      {linkError && <InlineAlert message={linkError} />}
+      {hasExpired && !linkError && !sentRequest && (
+        <InlineAlert tone="warning" message="Your session has ended. Sign in again." />
+      )}
+      {sentRequest ? (
+        <>
+          <LinkSentPanel request={sentRequest} onAttempt={clearLinkError} />
+          <Button variant="ghost" label="Use a different address" onPress={showForm} />
+        </>
+      ) : (
+        <SignInForm
+          defaultEmail={lastEmail}
+          onAttempt={clearLinkError}
+          onLinkSent={showInboxStep}
+          onBrowse={browseAsGuest}
+        />
+      )}
+    </AuthLayout>
   );
 }

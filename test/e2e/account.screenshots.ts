@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { test } from './support/fixtures';
-import { setBillingOutcome } from './support/platformControls';
+import { setBillingOutcome, stallProductRequest } from './support/platformControls';
 import { createEmailAddress, createReader, openApp, openSignInLink } from './support/readers';
 import { createReaderWithPassword, requestLink, submitPassword } from './support/signIn';
 
@@ -76,7 +76,7 @@ test('password change', async ({ page, saveScreenshot }) => {
   await openApp(page, await createReaderWithPassword());
   await openSettings(page);
   await pressButton(page, 'Change password');
-  await page.getByLabel('New password').fill('short');
+  await page.getByLabel('New password', { exact: true }).fill('short');
   await pressButton(page, 'Save password');
   await waitForText(page, 'Use at least 8');
   await saveScreenshot('password-change');
@@ -111,6 +111,33 @@ test('settings and confirmations', async ({ page, saveScreenshot }) => {
   await pressButton(page, 'Clear my taste');
   await waitForText(page, 'A fresh start');
   await saveScreenshot('confirm-clear-taste-done');
+});
+
+test('expired session', async ({ page, saveScreenshot }) => {
+  const reader = await createReader();
+  await reader.api.post('/auth/signout');
+  await openApp(page, reader);
+  await waitForText(page, 'Your session has ended');
+  await saveScreenshot('welcome-expired-session');
+});
+
+test('sign-out with an unsent write', async ({ page, saveScreenshot }) => {
+  await openApp(page, await createReader({ lovedBookCount: 5 }));
+  await page.route('**/api/saved/*', (route) => route.abort());
+  await page.getByRole('button', { name: /^Save/ }).first().click();
+  await openSettings(page);
+  await pressButton(page, 'Sign out');
+  await waitForText(page, "1 change hasn't synced");
+  await saveScreenshot('confirm-sign-out-unsent');
+});
+
+test('paywall while the price loads', async ({ page, saveScreenshot }) => {
+  await openApp(page, await createReader());
+  await openSettings(page);
+  await stallProductRequest(page);
+  await pressButton(page, 'Get Premium');
+  await waitForText(page, 'Unlimited picks');
+  await saveScreenshot('paywall-loading');
 });
 
 test('paywall', async ({ page, saveScreenshot }) => {

@@ -19,7 +19,7 @@ const ILLUSTRATION_COVERS: readonly { book: CoverBook; design?: CoverDesign }[] 
 export function FannedCovers({ books = [] }: { books?: readonly CoverBook[] }): ReactElement {
   const covers = books.length > 0 ? books.map((book) => ({ book })) : ILLUSTRATION_COVERS;
   return (
-    <View style={styles.fan}>
+    <View style={[styles.fan, covers.length === 2 && styles.pair]}>
       {POSITIONS.map((position, index) => {
         const cover = covers[index];
         return (
@@ -36,6 +36,7 @@ export function FannedCovers({ books = [] }: { books?: readonly CoverBook[] }): 
 
 const styles = StyleSheet.create({
   fan: { alignItems: 'center', width: 240, height: 148 },
+  pair: { transform: [{ translateX: 36 }] },
   left: { position: 'absolute', top: 12, left: 12, transform: [{ rotate: '-11deg' }] },
   right: { position: 'absolute', top: 12, right: 12, transform: [{ rotate: '11deg' }] },
   front: { position: 'absolute', top: 0, zIndex: 1 },

@@ -6,9 +6,9 @@ import { Text } from '@/components/Text';
 export function LinkSentMessage({ request }: { request: LinkRequest }): ReactElement {
   const purpose = request.isPasswordReset ? 'choose a new password' : 'sign in';
   return (
-    <Text color="textSecondary">
+    <>
       We sent a link to <Text variant="bodyMedium">{request.email}</Text>. Open it on this phone
       within 15 minutes to {purpose}.
-    </Text>
+    </>
   );
 }

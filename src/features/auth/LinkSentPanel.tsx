@@ -3,14 +3,12 @@ import { useNavigation } from '@react-navigation/native';
 import Link from 'lucide-react-native/icons/link';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 
 import { getErrorMessage } from '@/api/errors';
 import { useSendMagicLink, type LinkRequest } from '@/auth/signIn';
 import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/FormTextField';
 import { InlineAlert } from '@/components/InlineAlert';
-import { spacing } from '@/theme/tokens';
 
 import { pastedLinkSchema } from './authSchemas';
 
@@ -24,7 +22,7 @@ interface LinkSentPanelProps {
 export function LinkSentPanel({ request, onAttempt }: LinkSentPanelProps): ReactElement {
   const navigation = useNavigation();
   const resend = useSendMagicLink();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(pastedLinkSchema),
     defaultValues: { link: '' },
   });
@@ -34,7 +32,7 @@ export function LinkSentPanel({ request, onAttempt }: LinkSentPanelProps): React
   });
 
   return (
-    <View style={styles.panel}>
+    <>
       <FormTextField
         control={control}
         name="link"
@@ -48,12 +46,16 @@ export function LinkSentPanel({ request, onAttempt }: LinkSentPanelProps): React
         enterKeyHint="go"
         onSubmitEditing={() => void submit()}
       />
-      <Button size="large" label="Continue with this link" onPress={() => void submit()} />
+      <Button
+        size="large"
+        variant={formState.isDirty ? 'primary' : 'secondary'}
+        label="Continue with this link"
+        onPress={() => void submit()}
+      />
       {resend.isSuccess && <InlineAlert tone="success" message="A new link is on its way." />}
       {resend.isError && <InlineAlert message={getErrorMessage(resend.error)} />}
       <Button
-        size="large"
-        variant="secondary"
+        variant="ghost"
         label="Resend the email"
         isLoading={resend.isPending}
         onPress={() => {
@@ -61,8 +63,6 @@ export function LinkSentPanel({ request, onAttempt }: LinkSentPanelProps): React
           resend.mutate(request);
         }}
       />
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({ panel: { gap: spacing.md } });

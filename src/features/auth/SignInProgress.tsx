@@ -20,5 +20,5 @@ export function SignInProgress(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xl },
+  container: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xl },
 });

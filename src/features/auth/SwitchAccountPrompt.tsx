@@ -1,13 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Link from 'lucide-react-native/icons/link';
+import UserRound from 'lucide-react-native/icons/user-round';
 import { useEffect, type ReactElement } from 'react';
 
 import type { SignInResult } from '@/api/generated/schema';
 import { getSession } from '@/auth/sessionStore';
 import { revokeSession, startLinkSession } from '@/auth/signIn';
 import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
+import { SettingsGroup } from '@/components/settings/SettingsGroup';
+import { SettingsRow } from '@/components/settings/SettingsRow';
 
+import { AuthLayout } from './AuthLayout';
 import { UnsentWritesWarning } from './UnsentWritesWarning';
 
 interface SwitchAccountPromptProps {
@@ -31,14 +34,19 @@ export function SwitchAccountPrompt({
   );
 
   return (
-    <EmptyState
-      icon={ArrowLeftRight}
-      title="Switch accounts?"
-      message={`This link is for ${session.profile.email}. You're signed in as ${currentEmail}.`}
-    >
+    <AuthLayout title="Switch accounts?" message="This link belongs to another account.">
+      <SettingsGroup>
+        <SettingsRow icon={UserRound} label="Signed in now" description={currentEmail} />
+        <SettingsRow icon={Link} label="This link" description={session.profile.email} />
+      </SettingsGroup>
       <UnsentWritesWarning />
-      <Button label="Switch account" onPress={() => startLinkSession(session)} />
-      <Button variant="ghost" label="Stay signed in" onPress={() => navigation.goBack()} />
-    </EmptyState>
+      <Button size="large" label="Switch account" onPress={() => startLinkSession(session)} />
+      <Button
+        size="large"
+        variant="secondary"
+        label="Stay signed in"
+        onPress={() => navigation.goBack()}
+      />
+    </AuthLayout>
   );
 }

@@ -1,9 +1,9 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { getErrorCode, getErrorMessage } from '@/api/errors';
 import type { SignInResult } from '@/api/generated/schema';
-import { getSession, isSignedIn, useProfile } from '@/auth/sessionStore';
+import { getSession, useProfile } from '@/auth/sessionStore';
 import { startLinkSession, useVerifyLink } from '@/auth/signIn';
 
 const INCOMPLETE_LINK_MESSAGE = 'This link is incomplete. Open it again from the email.';
@@ -26,27 +26,25 @@ export function useLinkSignIn(token: string): LinkSignIn {
   const navigation = useNavigation();
   const profile = useProfile();
   const { mutate, data: session, error } = useVerifyLink();
+  const startedSessionRef = useRef<SignInResult>(undefined);
+  const isSignedIn = profile !== null;
+  const hasConflict = profile && session && profile.id !== session.profile.id;
+
+  useEffect(() => mutate(token), [mutate, token]);
 
   useEffect(() => {
-    mutate(token, {
-      onSuccess: (linkSession) => {
-        const current = getSession();
-        if (!current || current.profile.id === linkSession.profile.id) {
-          startLinkSession(linkSession);
-        }
-      },
-      onError: (linkError) => {
-        if (isSignedIn()) return;
-        navigation.dispatch(
-          StackActions.popTo('Welcome', { linkError: getLinkErrorMessage(linkError) }),
-        );
-      },
-    });
-  }, [mutate, navigation, token]);
+    if (!session || hasConflict || startedSessionRef.current === session) return;
+    startedSessionRef.current = session;
+    // After a conflict, the reader's confirmation may have started it.
+    if (getSession()?.token !== session.token) startLinkSession(session);
+  }, [session, hasConflict]);
 
-  if (profile && error) return { status: 'failed', message: getLinkErrorMessage(error) };
-  if (profile && session && profile.id !== session.profile.id) {
-    return { status: 'conflict', session, currentEmail: profile.email };
-  }
+  useEffect(() => {
+    if (!error || isSignedIn) return;
+    navigation.dispatch(StackActions.popTo('Welcome', { linkError: getLinkErrorMessage(error) }));
+  }, [navigation, error, isSignedIn]);
+
+  if (hasConflict) return { status: 'conflict', session, currentEmail: profile.email };
+  if (error && isSignedIn) return { status: 'failed', message: getLinkErrorMessage(error) };
   return { status: 'verifying' };
 }

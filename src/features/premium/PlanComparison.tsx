@@ -28,7 +28,7 @@ export function PlanComparison(): ReactElement {
         </Text>
         <Text variant="heading">Unlimited</Text>
         <Text variant="small" color="textSecondary">
-          on all your devices
+          on every device
         </Text>
         <InfinityIcon size={sizes.icon} color={colors.accentText} style={styles.icon} />
       </Card>
@@ -38,7 +38,7 @@ export function PlanComparison(): ReactElement {
 
 const useStyles = createStyles(({ colors }) => ({
   plans: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  plan: { flexGrow: 1, gap: spacing.xs, padding: spacing.lg },
+  plan: { flexGrow: 1, gap: spacing.xs, padding: spacing.md },
   premium: { borderColor: colors.accent, backgroundColor: colors.accentTint },
-  icon: { position: 'absolute', top: spacing.md, right: spacing.lg },
+  icon: { position: 'absolute', top: spacing.sm, right: spacing.md },
 }));

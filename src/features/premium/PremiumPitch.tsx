@@ -33,7 +33,7 @@ export function PremiumPitch(): ReactElement {
   const coverWidth = Math.round(useSafeAreaFrame().height * COVER_WIDTH_TO_FRAME_HEIGHT);
   return (
     <View style={styles.pitch}>
-      <View style={[styles.arc, { height: coverWidth * (COVER_HEIGHT_RATIO + 0.4) }]}>
+      <View style={[styles.arc, { height: coverWidth * (COVER_HEIGHT_RATIO + 0.45) }]}>
         {COVERS.map((cover, index) => (
           <View
             key={cover.book.id}
@@ -44,7 +44,7 @@ export function PremiumPitch(): ReactElement {
         ))}
       </View>
       <Text role="heading" variant="largeTitle" align="center">
-        Keep the books coming.
+        Unlimited picks.
       </Text>
       <Text color="textSecondary" align="center">
         Ask for a new set whenever you like, until one book feels just right.

@@ -8,6 +8,7 @@ import { Cover, COVER_HEIGHT_RATIO } from '@/components/cover/Cover';
 import { Gradient } from '@/components/Gradient';
 import { Logo } from '@/components/Logo';
 import { Text } from '@/components/Text';
+import { useHasLargeText } from '@/components/useHasLargeText';
 import { formatCount } from '@/lib/formatCount';
 import { useLibraryList } from '@/offline/useLibrary';
 import { useTheme } from '@/theme/ThemeProvider';
@@ -17,11 +18,12 @@ const COVER_WIDTH = 56;
 
 export function AccountCard({ profile }: { profile: Profile }): ReactElement {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const history = useLibraryList('history');
   const [latest, previous] = history;
 
   return (
-    <Card accessible style={styles.card}>
+    <Card accessible style={[styles.card, !hasLargeText && styles.row]}>
       <Gradient color={colors.accent} opacity={0.25} direction="right" />
       <View style={styles.artwork}>
         {previous && (
@@ -34,7 +36,15 @@ export function AccountCard({ profile }: { profile: Profile }): ReactElement {
         </View>
       </View>
       <View style={styles.text}>
-        <Text variant="heading">{profile.email}</Text>
+        <Text
+          variant="button"
+          numberOfLines={hasLargeText ? 3 : 1}
+          ellipsizeMode="middle"
+          adjustsFontSizeToFit
+          minimumFontScale={0.8}
+        >
+          {profile.email}
+        </Text>
         <Text variant="small" color="textSecondary">
           Joined {format(profile.created_at, 'MMMM yyyy')}
         </Text>
@@ -49,7 +59,8 @@ export function AccountCard({ profile }: { profile: Profile }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, padding: spacing.lg },
+  card: { gap: spacing.lg, padding: spacing.lg },
+  row: { flexDirection: 'row', alignItems: 'center' },
   artwork: {
     justifyContent: 'center',
     width: COVER_WIDTH + spacing.lg,
@@ -57,5 +68,5 @@ const styles = StyleSheet.create({
   },
   backCover: { position: 'absolute', right: 0, transform: [{ rotate: '8deg' }, { scale: 0.92 }] },
   frontCover: { alignSelf: 'flex-start', transform: [{ rotate: '-4deg' }] },
-  text: { flex: 1, gap: spacing.xs },
+  text: { flexShrink: 1, gap: spacing.xs },
 });

@@ -6,6 +6,7 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { getErrorMessage } from '@/api/errors';
+import { useIsSignedIn } from '@/auth/sessionStore';
 import { useSendMagicLink, useSignInWithPassword, type LinkRequest } from '@/auth/signIn';
 import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/FormTextField';
@@ -37,7 +38,7 @@ export function SignInForm({
   });
   const error = sendLink.error ?? signIn.error;
   // After a sign-in the form stays busy until the navigator replaces this screen.
-  const isSigningIn = signIn.isPending || signIn.isSuccess;
+  const isSigningIn = useIsSignedIn() || signIn.isPending;
   const isBusy = isSigningIn || sendLink.isPending;
 
   function clearResults(): void {
@@ -79,6 +80,7 @@ export function SignInForm({
         label="Email address"
         isLabelHidden
         placeholder="Email address"
+        hint={hasPasswordField ? undefined : 'New here? The link creates your account.'}
         icon={Mail}
         inputMode="email"
         autoComplete={hasPasswordField ? 'username' : 'email'}

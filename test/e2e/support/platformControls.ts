@@ -9,6 +9,13 @@ export async function setBillingOutcome(page: Page, outcome: BillingOutcome) {
   await page.evaluate((value) => fakeBilling.setOutcome(value), outcome);
 }
 
+/** Leaves the store's price request unanswered until the page reloads. */
+export async function stallProductRequest(page: Page) {
+  await page.evaluate(() => {
+    fakeBilling.getProduct = () => new Promise(() => undefined);
+  });
+}
+
 export async function completePendingPurchase(page: Page) {
   await page.evaluate(() => fakeBilling.completePendingPurchase());
 }

@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { HEADER_OVERLAP } from '@/components/Header';
 import { Logo } from '@/components/Logo';
 import { NAVIGATION_BAR_HEIGHT } from '@/components/NavigationBar';
 import { Text } from '@/components/Text';
@@ -10,13 +9,13 @@ import { spacing } from '@/theme/tokens';
 
 import { CoverWall } from './CoverWall';
 
-interface WelcomeHeroProps {
+interface AuthHeroProps {
   title: string;
-  children: ReactNode;
+  message: ReactNode;
 }
 
 /** The covers take the height that the form leaves free. */
-export function WelcomeHero({ title, children }: WelcomeHeroProps): ReactElement {
+export function AuthHero({ title, message }: AuthHeroProps): ReactElement {
   const { top } = useSafeAreaInsets();
   return (
     <View style={styles.hero}>
@@ -30,7 +29,7 @@ export function WelcomeHero({ title, children }: WelcomeHeroProps): ReactElement
       <Text role="heading" variant="largeTitle">
         {title}
       </Text>
-      {children}
+      <Text color="textSecondary">{message}</Text>
     </View>
   );
 }
@@ -39,8 +38,7 @@ const styles = StyleSheet.create({
   hero: { flexGrow: 1, gap: spacing.sm },
   artwork: {
     flexGrow: 1,
-    marginTop: -HEADER_OVERLAP,
-    marginBottom: -spacing.section,
+    marginBottom: -spacing.md,
     marginHorizontal: -spacing.screen,
   },
   brand: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginBottom: spacing.xs },
