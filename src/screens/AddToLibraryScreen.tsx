@@ -7,10 +7,12 @@ import { SettingsGroup } from '@/components/settings/SettingsGroup';
 import { SettingsRow } from '@/components/settings/SettingsRow';
 import { SheetContent } from '@/components/SheetContent';
 import type { RootScreenProps } from '@/navigation/types';
+import { useCloseSheet } from '@/navigation/useCloseSheet';
 
 export function AddToLibraryScreen({ navigation }: RootScreenProps<'AddToLibrary'>): ReactElement {
+  const closeSheet = useCloseSheet();
   return (
-    <SheetContent title="Add books" onClose={() => navigation.goBack()}>
+    <SheetContent title="Add books" onClose={closeSheet}>
       <SettingsGroup>
         <SettingsRow
           icon={Search}

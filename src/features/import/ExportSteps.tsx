@@ -1,12 +1,12 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import { useState, type ReactElement } from 'react';
-import { Linking, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { openLink } from '@/components/openLink';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Text } from '@/components/Text';
-import { showToast } from '@/components/toast/toastStore';
 import { createStyles } from '@/theme/createStyles';
 import { radii, spacing } from '@/theme/tokens';
 import { fontScaleLimits } from '@/theme/typography';
@@ -39,12 +39,6 @@ export function ExportSteps(): ReactElement {
   const [serviceName, setServiceName] = useState<ServiceName>('Goodreads');
   const { url, steps } = SERVICES[serviceName];
 
-  function openService(): void {
-    Linking.openURL(url).catch(() =>
-      showToast({ tone: 'error', message: `Couldn't open ${serviceName}` }),
-    );
-  }
-
   return (
     <View style={styles.section}>
       <SegmentedControl
@@ -73,7 +67,7 @@ export function ExportSteps(): ReactElement {
           icon={ExternalLink}
           variant="secondary"
           size="small"
-          onPress={openService}
+          onPress={() => openLink(url)}
         />
       </Card>
     </View>

@@ -42,7 +42,7 @@ export function ImportInstructions({
             Bring your books with you
           </Text>
           <Text color="textSecondary" align="center">
-            Shelves, ratings and dates come too. You'll see a preview before anything is added.
+            Shelves, ratings and dates come too. You'll see a preview first.
           </Text>
         </View>
         <ExportSteps />

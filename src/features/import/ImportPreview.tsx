@@ -6,6 +6,7 @@ import type { ImportedRow, ImportReport, RowIssue } from '@/api/generated/schema
 import { Button } from '@/components/Button';
 import { InlineAlert } from '@/components/InlineAlert';
 import { Text } from '@/components/Text';
+import { useHasLargeText } from '@/components/useHasLargeText';
 import { formatCount } from '@/lib/formatCount';
 import { spacing } from '@/theme/tokens';
 
@@ -34,6 +35,7 @@ export function ImportPreview({
   const [sectionName, setSectionName] = useState(
     SECTION_NAMES.find((name) => report[name].length > 0) ?? 'matched',
   );
+  const hasLargeText = useHasLargeText();
   const rows: (ImportedRow | RowIssue)[] = report[sectionName];
   const { description, emptyDescription } = REPORT_SECTIONS[sectionName];
   const bookCount = countImportedBooks(report);
@@ -41,13 +43,25 @@ export function ImportPreview({
   const header = (
     <View style={styles.header}>
       {errorMessage && <InlineAlert message={errorMessage} />}
-      <View style={styles.titles}>
-        <Text role="heading" variant="title">
-          {bookCount > 0 ? `${formatCount(bookCount, 'book')} to add` : 'Nothing new to add'}
-        </Text>
-        <Text variant="metadata" color="textSecondary" numberOfLines={2}>
-          {formatCount(report.row_count, 'row')} in {fileName}
-        </Text>
+      <View style={[styles.titleRow, hasLargeText && styles.titleColumn]}>
+        <View style={styles.titles}>
+          <Text role="heading" variant="title">
+            {bookCount > 0 ? `${formatCount(bookCount, 'book')} to add` : 'Nothing new to add'}
+          </Text>
+          <Text variant="metadata" color="textSecondary" numberOfLines={2}>
+            {formatCount(report.row_count, 'row')} in {fileName}
+          </Text>
+        </View>
+        {bookCount > 0 && (
+          <Button
+            label="Change"
+            accessibilityLabel="Choose another file"
+            variant="secondary"
+            size="small"
+            isLoading={isChoosingFile}
+            onPress={onChooseFile}
+          />
+        )}
       </View>
       <ReportTabs report={report} value={sectionName} onChange={setSectionName} />
       <Text variant="small" color="textSecondary">
@@ -60,21 +74,21 @@ export function ImportPreview({
     <>
       <FlashList data={rows} renderItem={renderRow} ListHeaderComponent={header} />
       <ImportFooter>
-        {bookCount > 0 && (
+        {bookCount > 0 ? (
           <Button
             label={`Import ${formatCount(bookCount, 'book')}`}
             size="large"
             isDisabled={isChoosingFile}
             onPress={onConfirm}
           />
+        ) : (
+          <Button
+            label="Choose another file"
+            size="large"
+            isLoading={isChoosingFile}
+            onPress={onChooseFile}
+          />
         )}
-        <Button
-          label="Choose another file"
-          variant={bookCount > 0 ? 'ghost' : 'primary'}
-          size={bookCount > 0 ? 'small' : 'large'}
-          isLoading={isChoosingFile}
-          onPress={onChooseFile}
-        />
       </ImportFooter>
     </>
   );
@@ -86,5 +100,7 @@ function renderRow({ item }: { item: ImportedRow | RowIssue }): ReactElement {
 
 const styles = StyleSheet.create({
   header: { gap: spacing.lg, paddingHorizontal: spacing.screen, paddingVertical: spacing.md },
-  titles: { gap: spacing.xs },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  titleColumn: { flexDirection: 'column', alignItems: 'stretch' },
+  titles: { flexGrow: 1, flexShrink: 1, gap: spacing.xs },
 });

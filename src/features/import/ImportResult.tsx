@@ -14,6 +14,7 @@ import { spacing } from '@/theme/tokens';
 import { ImportFooter } from './ImportFooter';
 import { countImportedBooks, REPORT_SECTIONS } from './reportSections';
 
+const COVER_COUNT = 3;
 const SUMMARY_SECTIONS = ['matched', 'added', 'skipped'] as const;
 
 interface ImportResultProps {
@@ -30,6 +31,8 @@ export function ImportResult({
   const importedItems = useLibraryList('history').filter(
     ({ record }) => record.source === 'import',
   );
+  const lovedItems = importedItems.filter(({ record }) => record.kind === 'loved');
+  const coverItems = lovedItems.length >= COVER_COUNT ? lovedItems : importedItems;
   const bookCount = countImportedBooks(report);
   // A retry adds nothing when the first attempt was committed but its response was lost.
   const title =
@@ -42,7 +45,7 @@ export function ImportResult({
   return (
     <>
       <ScreenScrollView contentContainerStyle={styles.content}>
-        <FannedCovers books={importedItems.map(({ book }) => book)} />
+        <FannedCovers books={coverItems.map(({ book }) => book)} />
         <View style={styles.text}>
           <Text role="heading" variant="largeTitle" align="center">
             {title}

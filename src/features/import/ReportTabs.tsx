@@ -11,6 +11,12 @@ import { fontScaleLimits } from '@/theme/typography';
 
 import { REPORT_SECTIONS, SECTION_NAMES, type SectionName } from './reportSections';
 
+const FITTED_TEXT_PROPS = {
+  numberOfLines: 1,
+  adjustsFontSizeToFit: true,
+  maxFontSizeMultiplier: fontScaleLimits.compact,
+};
+
 interface ReportTabsProps {
   report: ImportReport;
   value: SectionName;
@@ -38,11 +44,11 @@ export function ReportTabs({ report, value, onChange }: ReportTabsProps): ReactE
             ]}
           >
             <IconTile icon={icon} tone={tone} />
-            <View>
-              <Text variant="title" maxFontSizeMultiplier={fontScaleLimits.compact}>
+            <View style={styles.text}>
+              <Text variant="title" {...FITTED_TEXT_PROPS}>
                 {rowCount}
               </Text>
-              <Text variant="small" color="textSecondary">
+              <Text variant="small" color="textSecondary" {...FITTED_TEXT_PROPS}>
                 {label}
               </Text>
             </View>
@@ -57,16 +63,17 @@ const useStyles = createStyles(({ colors }) => ({
   tabs: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tab: {
     flexGrow: 1,
+    flexBasis: '40%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
-    minWidth: '48%',
+    gap: spacing.sm,
     padding: spacing.md,
     borderWidth: sizes.border,
     borderColor: colors.border,
     borderRadius: radii.button,
     backgroundColor: colors.card,
   },
+  text: { flex: 1 },
   selected: { borderColor: colors.accentText, boxShadow: `0 0 0 1px ${colors.accentText}` },
   pressed: { opacity: opacities.pressed },
 }));

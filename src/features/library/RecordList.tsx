@@ -110,7 +110,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     paddingHorizontal: spacing.screen,
     paddingTop: spacing.section,
-    paddingBottom: spacing.xxs,
+    paddingBottom: spacing.xs,
   },
   firstHeading: { paddingTop: spacing.sm },
 });

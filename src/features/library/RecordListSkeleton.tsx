@@ -21,5 +21,5 @@ export function RecordListSkeleton(): ReactElement {
 
 const styles = StyleSheet.create({
   list: { flex: 1, overflow: 'hidden', paddingTop: HEADER_OVERLAP + spacing.sm },
-  heading: { marginTop: spacing.xxs, marginBottom: spacing.xs, marginLeft: spacing.screen },
+  heading: { marginTop: spacing.xs, marginBottom: spacing.xs, marginLeft: spacing.screen },
 });

@@ -4,8 +4,9 @@ import { memo, type ReactElement } from 'react';
 
 import type { BookSummary } from '@/api/generated/schema';
 import { BookRow } from '@/components/BookRow';
+import { formatCount } from '@/lib/formatCount';
 
-import { getFinishDate, getRecordDate, type BookItem, type ListRecord } from './groupByMonth';
+import { getFinishDate, getRecordDate, type BookItem } from './groupByMonth';
 
 interface RecordRowProps extends BookItem {
   hasYear: boolean;
@@ -23,16 +24,18 @@ export const RecordRow = memo(function RecordRow({
     <BookRow
       book={book}
       rating={'rating' in record ? record.rating : null}
-      metadata={formatMetadata(record, hasYear)}
+      metadata={formatMetadata({ book, record }, hasYear)}
       onPress={() => navigation.navigate('BookDetail', { bookId: book.id })}
       onRemove={onRemove && (() => onRemove(book))}
     />
   );
 });
 
-function formatMetadata(record: ListRecord, hasYear: boolean): string {
+function formatMetadata({ book, record }: BookItem, hasYear: boolean): string {
   const date = format(getRecordDate(record), hasYear ? 'd MMM yyyy' : 'd MMM');
-  if (!('kind' in record)) return date;
+  if (!('kind' in record)) {
+    return book.page_count ? `${date} · ${formatCount(book.page_count, 'page')}` : date;
+  }
   const dateLabel = getFinishDate(record) ? date : `Added ${date}`;
   return record.kind === 'loved' ? `Loved · ${dateLabel}` : dateLabel;
 }

@@ -1,7 +1,7 @@
 import type { BookRecords, BookSummary } from '@/api/generated/schema';
 import type { ListName } from '@/offline/libraryWrite';
 
-export type ListRecord = NonNullable<BookRecords[ListName]>;
+type ListRecord = NonNullable<BookRecords[ListName]>;
 
 export interface BookItem {
   book: BookSummary;

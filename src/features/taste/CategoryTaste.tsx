@@ -18,6 +18,8 @@ import { TasteHero } from './TasteHero';
 import { TasteSkeleton } from './TasteSkeleton';
 import { useTasteItems } from './useTasteItems';
 
+const MIN_TREND_BOOK_COUNT = 3;
+
 export function CategoryTaste({ category }: { category: Category }): ReactElement {
   const navigation = useNavigation();
   const { colors } = useTheme();
@@ -59,17 +61,22 @@ export function CategoryTaste({ category }: { category: Category }): ReactElemen
     );
   }
 
+  const isSparse = strongestBar.bookCount < MIN_TREND_BOOK_COUNT;
   return (
     <>
       <TasteHero
-        label="You lean toward"
+        label={isSparse ? 'Early signs point to' : 'You lean toward'}
         title={strongestBar.tasteKey.name}
         books={strongestBar.books}
       />
       {subjectBars.length > 0 && (
         <TasteBars
           title="Subjects"
-          note="Books you loved or rated highly count the most."
+          note={
+            isSparse
+              ? 'This gets sharper with every book you add.'
+              : 'Books you loved or rated highly count the most.'
+          }
           bars={subjectBars}
           color={colors.chartPrimary}
         />

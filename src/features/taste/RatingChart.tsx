@@ -62,5 +62,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   stars: { alignItems: 'flex-end', width: 64 },
   bar: { flex: 1 },
-  count: { minWidth: 28 },
+  count: { minWidth: 38 },
 });

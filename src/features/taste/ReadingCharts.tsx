@@ -1,7 +1,11 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
+import { IconTile } from '@/components/IconTile';
 import { Text } from '@/components/Text';
 import { formatCount, formatNumber } from '@/lib/formatCount';
 import { useLibraryList } from '@/offline/useLibrary';
@@ -42,14 +46,17 @@ export function ReadingCharts(): ReactElement {
         {years.length > 0 ? (
           <YearChart years={years} />
         ) : (
-          <Text>Add a finish date when you mark a book read, and your years take shape here.</Text>
+          <ChartHint
+            icon={CalendarDays}
+            message="Add a finish date when you mark a book read, and your years take shape here."
+          />
         )}
       </ChartCard>
       <ChartCard title="Your ratings">
         {ratings ? (
           <RatingChart {...ratings} />
         ) : (
-          <Text>Rate a book you've read to see how you hand out stars.</Text>
+          <ChartHint icon={Star} message="Rate a book you've read to see how you hand out stars." />
         )}
       </ChartCard>
       {share && (
@@ -77,8 +84,21 @@ function TotalCard({ value, label }: { value: number; label: string }): ReactEle
   );
 }
 
+function ChartHint({ icon, message }: { icon: LucideIcon; message: string }): ReactElement {
+  return (
+    <View style={styles.hint}>
+      <IconTile icon={icon} size="medium" />
+      <Text variant="small" color="textSecondary" style={styles.hintText}>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   title: { marginTop: spacing.lg },
   totals: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  total: { flexGrow: 1, minWidth: '40%', padding: spacing.lg },
+  total: { flexGrow: 1, minWidth: '47.5%', padding: spacing.lg },
+  hint: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  hintText: { flex: 1 },
 });

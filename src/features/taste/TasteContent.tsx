@@ -44,7 +44,7 @@ export function TasteContent({ onScroll }: Pick<ScrollViewProps, 'onScroll'>): R
       <ScreenScrollView refreshControl={refreshControl} onScroll={onScroll}>
         <EmptyState
           title="Your taste starts here"
-          message="Add a few books you've read to see your subjects, your authors and your years of reading."
+          message="Add a few books you've read to see the subjects and authors you lean toward."
           action={{
             label: 'Start Book Burst',
             icon: Zap,

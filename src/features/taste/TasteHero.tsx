@@ -11,7 +11,7 @@ import { useTheme } from '@/theme/ThemeProvider';
 import { spacing } from '@/theme/tokens';
 
 /** With covers and a one-line title. */
-export const TASTE_HERO_HEIGHT = 262;
+export const TASTE_HERO_HEIGHT = 266;
 
 const TINT_OPACITIES = { dark: 0.4, light: 0.26 };
 
@@ -37,7 +37,8 @@ export function TasteHero({ label, title, books }: TasteHeroProps): ReactElement
         <Text variant="label" color="textSecondary" align="center">
           {label}
         </Text>
-        <Text variant="largeTitle" align="center">
+        {/* Any larger, and a long word would break on a narrow phone. */}
+        <Text variant="largeTitle" align="center" maxFontSizeMultiplier={1}>
           {title}
         </Text>
       </View>
@@ -48,7 +49,7 @@ export function TasteHero({ label, title, books }: TasteHeroProps): ReactElement
 const styles = StyleSheet.create({
   card: {
     alignItems: 'center',
-    gap: spacing.sm,
+    gap: spacing.md,
     paddingVertical: spacing.section,
     paddingHorizontal: spacing.lg,
   },
