@@ -51,8 +51,7 @@ describe('answers', () => {
   test('taps within one render answer successive cards', async () => {
     const device = await launchBurst();
 
-    act(() => repeatLabel('Read', 3).forEach(pressByLabel));
-    await device.waitUntilIdle();
+    await answerCards(device, repeatLabel('Read', 3));
 
     expect(device.account.listBookIds('history')).toEqual(['beloved', 'dune', 'rebecca']);
   });

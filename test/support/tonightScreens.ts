@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { TestDevice } from './TestDevice';
 
@@ -41,8 +41,8 @@ export function getBurstTitle() {
   return within(screen.getByLabelText('Current book')).getByRole('heading');
 }
 
-/** Presses the buttons without waiting in between. */
+/** Presses the buttons with no render in between. */
 export async function answerCards(device: TestDevice, labels: string[]) {
-  labels.forEach(pressByLabel);
+  act(() => labels.forEach(pressByLabel));
   await device.waitUntilIdle();
 }

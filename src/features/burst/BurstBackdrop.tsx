@@ -10,13 +10,13 @@ import { useTheme } from '@/theme/ThemeProvider';
 
 import type { Burst } from './useBurst';
 
-const TINT_OPACITIES = { dark: 0.24, light: 0.18 };
+const TINT_OPACITIES = { dark: 0.2, light: 0.14 };
 
 /** Tints the screen with the top card's colour. The adjacent cards' tints cross-fade with it. */
 export function BurstBackdrop({ cards, results }: Pick<Burst, 'cards' | 'results'>): ReactElement {
   const books = [...results.slice(-1).map(({ book }) => book), ...cards.slice(0, 2)];
   return (
-    <View style={styles.backdrop}>
+    <View style={StyleSheet.absoluteFill}>
       {books.map((book) => (
         <Tint key={book.id} book={book} isVisible={book === cards[0]} />
       ))}
@@ -28,20 +28,9 @@ function Tint({ book, isVisible }: { book: Book; isVisible: boolean }): ReactEle
   const { scheme } = useTheme();
   const opacity = useTimedValue(isVisible ? 1 : 0);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-  const tint = { color: getCoverPalette(book).base, opacity: TINT_OPACITIES[scheme] };
   return (
     <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
-      <View style={styles.half}>
-        <Gradient {...tint} direction="up" />
-      </View>
-      <View style={styles.half}>
-        <Gradient {...tint} direction="down" />
-      </View>
+      <Gradient color={getCoverPalette(book).base} opacity={TINT_OPACITIES[scheme]} />
     </Animated.View>
   );
 }
-
-const styles = StyleSheet.create({
-  backdrop: { position: 'absolute', top: '8%', right: 0, bottom: '14%', left: 0 },
-  half: { flex: 1 },
-});

@@ -30,7 +30,7 @@ export function BurstOutcome({ burst, onFinish }: BurstOutcomeProps): ReactEleme
       <EmptyState
         icon={BookCheck}
         title="No more cards"
-        message={`That's every ${CATEGORY_LABELS[category].toLowerCase()} book we had to ask about.`}
+        message={`You've been through all our ${CATEGORY_LABELS[category].toLowerCase()} cards for now.`}
         action={{
           label: `Try ${CATEGORY_LABELS[otherCategory].toLowerCase()}`,
           onPress: () => setCategory(otherCategory),

@@ -46,7 +46,11 @@ export function SwipeLabel({ action, offset }: SwipeLabelProps): ReactElement {
 const useStyles = createStyles(({ colors }) => ({
   overlay: {
     position: 'absolute',
-    inset: 0,
+    top: 0,
+    bottom: 0,
+    // The longest label is wider than the card on a small phone.
+    right: -spacing.xxl,
+    left: -spacing.xxl,
     alignItems: 'center',
     justifyContent: 'center',
     pointerEvents: 'none',

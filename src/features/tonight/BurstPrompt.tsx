@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { Category } from '@/api/generated/schema';
 import { EmptyState } from '@/components/EmptyState';
 import { ImportOffer } from '@/features/burst/ImportOffer';
 import { formatMissingBooks } from '@/features/burst/formatMissingBooks';
-import { MIN_HISTORY_COUNT } from '@/offline/useLibrary';
+import { MIN_HISTORY_COUNT, useLibraryList } from '@/offline/useLibrary';
+import { spacing } from '@/theme/tokens';
 
 interface BurstPromptProps {
   category: Category;
@@ -15,18 +17,25 @@ interface BurstPromptProps {
 
 export function BurstPrompt({ category, missingCount }: BurstPromptProps): ReactElement {
   const navigation = useNavigation();
+  const books = useLibraryList('history').map(({ book }) => book);
   const hasStarted = missingCount < MIN_HISTORY_COUNT;
   return (
-    <EmptyState
-      title={hasStarted ? 'Almost there' : 'What have you loved?'}
-      message={formatMissingBooks(missingCount)}
-      action={{
-        label: hasStarted ? 'Continue Book Burst' : 'Start Book Burst',
-        icon: Zap,
-        onPress: () => navigation.navigate('Burst', { category }),
-      }}
-    >
-      <ImportOffer />
-    </EmptyState>
+    <View style={styles.prompt}>
+      <EmptyState
+        books={books}
+        title={hasStarted ? 'Almost there' : 'What have you loved?'}
+        message={formatMissingBooks(missingCount)}
+        action={{
+          label: hasStarted ? 'Continue Book Burst' : 'Start Book Burst',
+          icon: Zap,
+          onPress: () => navigation.navigate('Burst', { category }),
+        }}
+      >
+        <ImportOffer />
+      </EmptyState>
+    </View>
   );
 }
+
+// Cancels the empty state's padding, so that both buttons fit a 568-point screen.
+const styles = StyleSheet.create({ prompt: { flexGrow: 1, marginVertical: -spacing.screen } });

@@ -28,5 +28,5 @@ export function SlotFrame({ slot, accessibilityLabel, children }: SlotFrameProps
 
 const styles = StyleSheet.create({
   glow: { position: 'absolute', top: 0, bottom: 0, left: 0, width: '70%' },
-  content: { margin: 10 },
+  content: { justifyContent: 'center', margin: 10 },
 });
