@@ -83,9 +83,7 @@ function requestWrite({ book, change, changed_at }: LibraryWrite): Promise<BookR
   if (change.list !== 'history') {
     return request(`put /${change.list}/{book_id}`, { path, body: times });
   }
-  // The API requires `kind`. Resolving it this late keeps a `loved` from another device.
-  const kind = change.kind ?? getServerLibrary()?.[book.id]?.history?.kind ?? 'read';
-  const { source, rating, finished_on } = change;
-  const body = { ...times, kind, source, rating, finished_on };
+  const { kind, source, rating, finished_on } = change;
+  const body = { ...times, kind: kind ?? 'read', keep_loved: !kind, source, rating, finished_on };
   return request('put /history/{book_id}', { path, body });
 }

@@ -70,11 +70,11 @@ export class FakeAccount {
       if (list === 'dismissed') this.replaceBook(bookId);
       if (list !== 'history') return { ...records, saved: null, dismissed: null, [list]: record };
       const {
-        kind = 'read',
         source = 'detail',
         rating = records.history?.rating ?? null,
         finished_on = records.history?.finished_on ?? null,
       } = write;
+      const kind = (write.keep_loved ? records.history?.kind : write.kind) ?? 'read';
       const history = { ...record, kind, source, rating, finished_on };
       return { ...records, history, dismissed: null };
     });

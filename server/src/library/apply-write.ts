@@ -2,11 +2,11 @@ import type { BookRecords, HistoryEntry, LibraryRecord, ListName } from './book-
 import type { HistoryWrite, RecordWrite, RemovalQuery } from './library.schemas.js';
 
 /**
- * A book's state is five independent last-write-wins registers. A write assigns some of them, and
+ * A book's state is six independent last-write-wins registers. A write assigns some of them, and
  * each accepts the assignment unless it holds a later one. The outcome therefore does not depend
  * on the order in which devices deliver their writes.
  */
-const REGISTERS = ['history', 'rating', 'finished_on', 'saved', 'dismissed'] as const;
+const REGISTERS = ['history', 'kind', 'rating', 'finished_on', 'saved', 'dismissed'] as const;
 
 type Register = (typeof REGISTERS)[number];
 
@@ -25,6 +25,7 @@ export type LibraryWrite = { book_id: string } & (
 
 export const INITIAL_CLOCKS: RecordClocks = {
   history: null,
+  kind: null,
   rating: null,
   finished_on: null,
   saved: null,
@@ -66,14 +67,21 @@ function resolveChangeTime(write: LibraryWrite, clocks: RecordClocks, now: Date)
 
 function getAssignedRegisters(write: LibraryWrite): Register[] {
   if (write.action === 'delete') {
-    return write.list === 'history' ? ['history', 'rating', 'finished_on'] : [write.list];
+    return write.list === 'history' ? ['history', 'kind', 'rating', 'finished_on'] : [write.list];
   }
   if (write.list !== 'history') {
     // Saving deletes the dismissal, and dismissing deletes the save.
     return ['saved', 'dismissed'];
   }
-  const optionalFields = ['rating', 'finished_on'] as const;
-  return ['history', 'dismissed', ...optionalFields.filter((field) => write[field] !== undefined)];
+  const isAssigned: Record<Register, boolean> = {
+    history: true,
+    kind: write.kind === 'loved' || !write.keep_loved,
+    rating: write.rating !== undefined,
+    finished_on: write.finished_on !== undefined,
+    saved: false,
+    dismissed: true,
+  };
+  return REGISTERS.filter((register) => isAssigned[register]);
 }
 
 function updateRecord(
@@ -111,13 +119,12 @@ function updateHistory(
   }
   const put = write.action === 'put' ? write : null;
   const fields = {
+    kind: (accepted.includes('kind') ? put : entry)?.kind ?? 'read',
     rating: (accepted.includes('rating') ? put : entry)?.rating ?? null,
     finished_on: (accepted.includes('finished_on') ? put : entry)?.finished_on ?? null,
   };
   if (!accepted.includes('history')) {
     return entry && { ...entry, ...fields };
   }
-  return (
-    put && { ...createRecord(entry, put, changedAt), kind: put.kind, source: put.source, ...fields }
-  );
+  return put && { ...createRecord(entry, put, changedAt), source: put.source, ...fields };
 }

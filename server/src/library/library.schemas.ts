@@ -35,6 +35,7 @@ export const historyWriteSchema = writeTimesSchema
   .extend({
     kind: z.enum(HISTORY_KINDS),
     source: z.enum(HISTORY_SOURCES),
+    keep_loved: z.boolean().optional().describe('With kind `read`, leaves a loved entry loved'),
     rating: z.int().min(1).max(5).nullish().describe('Omit to keep the value; null clears it'),
     finished_on: z.iso
       .date()

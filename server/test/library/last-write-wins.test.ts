@@ -53,6 +53,7 @@ const writeArbitrary = fc.record({
   bookId: fc.constantFrom('a', 'b'),
   entry: fc.record({
     kind: fc.constantFrom('read', 'loved'),
+    keep_loved: fc.boolean(),
     source: fc.constantFrom('burst', 'detail'),
     rating: fc.constantFrom(undefined, null, 1, 5),
     finished_on: fc.constantFrom(undefined, null, '2024-05-01'),

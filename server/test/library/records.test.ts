@@ -37,6 +37,18 @@ describe('history', () => {
     expect(body.history).toMatchObject({ rating: 4, finished_on: '2024-02-29' });
   });
 
+  it.each([
+    [true, 'loved'],
+    [false, 'read'],
+  ])('marks a loved book read with keep_loved %s as %s', async (keepLoved, expectedKind) => {
+    const { api } = await createReader();
+    await api.put('/history/a').send({ ...READ, kind: 'loved' });
+
+    const { body } = await api.put('/history/a').send({ ...READ, keep_loved: keepLoved });
+
+    expect(body.history.kind).toBe(expectedKind);
+  });
+
   it('clears a field that is set to null', async () => {
     const { api } = await createReader();
     await api.put('/history/a').send({ ...READ, rating: 4 });

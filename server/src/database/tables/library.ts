@@ -77,6 +77,7 @@ export const recordClocks = pgTable(
   {
     ...keyColumns,
     history: defineTimestamp(),
+    kind: defineTimestamp(),
     rating: defineTimestamp(),
     finished_on: defineTimestamp(),
     saved: defineTimestamp(),

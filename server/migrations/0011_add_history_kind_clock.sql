@@ -1,0 +1,1 @@
+ALTER TABLE "record_clocks" ADD COLUMN "kind" timestamp (3) with time zone;
