@@ -1,10 +1,11 @@
 import { Injectable } from '@nestjs/common';
 
 import type { BookList } from '../books/books.schemas.js';
+import { findBooks } from '../recommendations/catalog-index/catalog-index.js';
 import { CatalogIndexService } from '../recommendations/catalog-index/catalog-index.service.js';
 import { ReaderRepository } from '../recommendations/reader.repository.js';
 import { RecommendedBooksRepository } from '../recommendations/recommended-books.repository.js';
-import { buildReader, findBooks } from '../recommendations/selection/reader.js';
+import { buildReader } from '../recommendations/selection/reader.js';
 import type { BurstQuery } from './burst.schemas.js';
 import { selectCards } from './select-cards.js';
 

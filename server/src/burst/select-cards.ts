@@ -1,57 +1,91 @@
 import type { Category } from '../books/category.js';
 import {
   type CatalogIndex,
-  getSpecificity,
+  getBooks,
   type IndexedBook,
-  sumKeyWeights,
 } from '../recommendations/catalog-index/catalog-index.js';
-import { listEligibleBooks } from '../recommendations/selection/eligibility.js';
-import { findHighest } from '../recommendations/selection/ranking.js';
-import type { Reader } from '../recommendations/selection/reader.js';
-import { getTasteKeys } from '../taste/taste-weights.js';
+import {
+  getSubjectCosine,
+  hasSharedAuthor,
+} from '../recommendations/selection/content-similarity.js';
+import { listEligibleIndexes } from '../recommendations/selection/eligibility.js';
+import { findHighest, listHighest } from '../recommendations/selection/ranking.js';
+import { isHistoryKind, type Reader } from '../recommendations/selection/reader.js';
+import { computeVectors } from '../taste/taste-weights.js';
+import { estimateRecognition } from './estimate-recognition.js';
 
 export const CARD_COUNT = 20;
-const POOL_SIZE = 300;
+const SHORTLIST_SIZE = 80;
+
+// A skip is no record and never reaches the stored weights. It only steers the next cards.
+const SKIP_WEIGHT = -1;
+
+// Each card lowers the scores of similar books that could follow it. Scores stay positive for that.
+const SUBJECT_DISCOUNT = 0.4;
+const AUTHOR_DISCOUNT = 0.5;
+const RECENT_CARD_COUNT = 2;
+const MIN_SCORE = 1e-6;
 
 export interface CardRequest {
   catalog: CatalogIndex;
   reader: Reader;
   category: Category;
   skippedBooks: readonly IndexedBook[];
+  /** The cards that the device has shown or is showing, oldest first. */
   dealtBooks: readonly IndexedBook[];
 }
 
+interface CardOption {
+  book: IndexedBook;
+  score: number;
+}
+
 /** Returns the next cards: books that the reader is likely to know, spread over genres. */
-export function selectCards(request: CardRequest): IndexedBook[] {
+export function selectCards(request: CardRequest, count = CARD_COUNT): IndexedBook[] {
   const { catalog, reader, category, skippedBooks, dealtBooks } = request;
-  const excluded = [...reader.signals.map(({ book }) => book), ...skippedBooks, ...dealtBooks];
-  const pool = new Set(listEligibleBooks(catalog, category, excluded, []).slice(0, POOL_SIZE));
-  const answers = [...reader.signals, ...skippedBooks.map((book) => ({ book, weight: -0.5 }))];
-  const affinities = sumKeyWeights(
-    catalog,
-    answers
-      .slice(0, 100)
-      .flatMap(({ book, weight }) =>
-        getTasteKeys(book).map((key): [string, number] => [
-          key,
-          weight * getSpecificity(catalog, key),
-        ]),
-      ),
-  );
+  const recordedBooks = new Set(reader.signals.map(({ book }) => book));
+  const skips = [...new Set(skippedBooks)].filter((book) => !recordedBooks.has(book));
+  const answers = [
+    ...skips.map((book) => ({ book, weight: SKIP_WEIGHT, isRead: false })),
+    ...reader.signals.map(({ book, weight, kind }) => ({
+      book,
+      weight,
+      isRead: isHistoryKind(kind),
+    })),
+  ];
+  const estimates = estimateRecognition(catalog, answers, computeVectors(answers)[category]);
+
+  // With no read books, only standalone books and first volumes are in order.
+  const excludedBooks = [...recordedBooks, ...skips, ...dealtBooks];
+  const eligibleIndexes = listEligibleIndexes(catalog, category, excludedBooks, []);
+  const shortlist = listHighest(eligibleIndexes, SHORTLIST_SIZE, (index) => estimates[index] ?? 0);
+  let options = getBooks(catalog, shortlist).map((book) => ({
+    book,
+    score: Math.max(estimates[book.index] ?? 0, MIN_SCORE),
+  }));
+  for (const card of dealtBooks.slice(-RECENT_CARD_COUNT)) {
+    options = discountOptions(options, card);
+  }
+
   const cards: IndexedBook[] = [];
-  while (cards.length < CARD_COUNT) {
-    const card = findHighest(
-      pool,
-      (book) =>
-        Math.log1p(book.ratings_count ?? 0) +
-        Math.tanh((affinities[book.index] ?? 0) / 15) -
-        0.5 * cards.filter((earlier) => earlier.subjects[0] === book.subjects[0]).length,
-    );
+  while (cards.length < count) {
+    const card = findHighest(options, ({ score }) => score)?.book;
     if (!card) {
       break;
     }
     cards.push(card);
-    pool.delete(card);
+    options = discountOptions(options, card);
   }
   return cards;
+}
+
+/** Removes `card` from `options`, and lowers the scores of the books that resemble it. */
+function discountOptions(options: readonly CardOption[], card: IndexedBook): CardOption[] {
+  return options
+    .filter(({ book }) => book !== card)
+    .map(({ book, score }) => {
+      const subjectFactor = 1 - SUBJECT_DISCOUNT * getSubjectCosine(book, card);
+      const authorFactor = hasSharedAuthor(book, card) ? 1 - AUTHOR_DISCOUNT : 1;
+      return { book, score: score * subjectFactor * authorFactor };
+    });
 }

@@ -3,11 +3,12 @@ import { Injectable } from '@nestjs/common';
 import type { Book } from '../books/books.schemas.js';
 import type { Category } from '../books/category.js';
 import { TasteRepository } from '../taste/taste.repository.js';
+import { findBooks } from './catalog-index/catalog-index.js';
 import { CatalogIndexService } from './catalog-index/catalog-index.service.js';
 import { ReaderRepository } from './reader.repository.js';
 import { RecommendedBooksRepository } from './recommended-books.repository.js';
 import { pickBooks, type SlotPick } from './selection/pick-books.js';
-import { buildReader, findBooks } from './selection/reader.js';
+import { buildReader } from './selection/reader.js';
 import { SetsRepository } from './sets.repository.js';
 import type { Slot } from './slot.js';
 

@@ -1,14 +1,17 @@
 import { Inject, Injectable } from '@nestjs/common';
-import { and, gt, isNull } from 'drizzle-orm';
+import { and, gt, isNull, sql } from 'drizzle-orm';
 
 import { SERVER_CONFIG, type ServerConfig } from '../../config/server-config.js';
 import { Database, type DatabaseClient } from '../../database/database.js';
+import { readBatches } from '../../database/read-batches.js';
+import { bookNeighbors, type NeighborRow } from '../../database/tables/book-neighbors.js';
 import { books } from '../../database/tables/books.js';
 import { catalogVersion } from '../../database/tables/catalog-version.js';
-import type { CatalogBook } from './catalog-index.js';
+import type { IndexableBook } from './catalog-index.js';
 
 // Requests are served between batches.
-const BATCH_SIZE = 2000;
+const BATCH_SIZE = 1000;
+const BATCH_TIMEOUT_MS = 10_000;
 
 const CATALOG_COLUMNS = {
   id: books.id,
@@ -42,11 +45,16 @@ export class CatalogIndexRepository {
    * Reads the catalog on a connection of its own: the requests that wait for it may hold every
    * connection of the shared pool.
    */
-  async readSnapshot(): Promise<CatalogBook[]> {
-    const database = new Database(this.config.DATABASE_URL);
+  async readSnapshot(): Promise<{ books: IndexableBook[]; neighborRows: NeighborRow[] }> {
+    const database = new Database(this.config.DATABASE_URL, { query_timeout: BATCH_TIMEOUT_MS });
     try {
-      return await database.client.transaction(listCatalogBooks, {
-        isolationLevel: 'repeatable read',
+      return await database.runInTransaction(async () => {
+        const { client } = database;
+        await client.execute(sql`SET TRANSACTION ISOLATION LEVEL REPEATABLE READ`);
+        return {
+          books: await listCatalogBooks(client),
+          neighborRows: await listNeighborRows(client),
+        };
       });
     } finally {
       await database.close();
@@ -54,7 +62,7 @@ export class CatalogIndexRepository {
   }
 }
 
-function listCatalogBooks(client: DatabaseClient): Promise<CatalogBook[]> {
+function listCatalogBooks(client: DatabaseClient): Promise<IndexableBook[]> {
   return readBatches((lastRow) =>
     client
       .select(CATALOG_COLUMNS)
@@ -65,12 +73,13 @@ function listCatalogBooks(client: DatabaseClient): Promise<CatalogBook[]> {
   );
 }
 
-async function readBatches<Row>(readBatch: (lastRow?: Row) => Promise<Row[]>): Promise<Row[]> {
-  const rows: Row[] = [];
-  let batch: Row[];
-  do {
-    batch = await readBatch(rows.at(-1));
-    rows.push(...batch);
-  } while (batch.length === BATCH_SIZE);
-  return rows;
+function listNeighborRows(client: DatabaseClient): Promise<NeighborRow[]> {
+  return readBatches((lastRow) =>
+    client
+      .select()
+      .from(bookNeighbors)
+      .where(lastRow && gt(bookNeighbors.book_number, lastRow.book_number))
+      .orderBy(bookNeighbors.book_number)
+      .limit(BATCH_SIZE),
+  );
 }

@@ -7,7 +7,8 @@ import {
   type OnModuleDestroy,
 } from '@nestjs/common';
 
-import { buildCatalogIndex, type CatalogIndex } from './catalog-index.js';
+import { buildCatalogIndex } from './build-catalog-index.js';
+import type { CatalogIndex } from './catalog-index.js';
 import { CatalogIndexRepository } from './catalog-index.repository.js';
 
 const RELOAD_TIMEOUT_MS = 1500;
@@ -50,7 +51,8 @@ export class CatalogIndexService implements OnApplicationBootstrap, OnModuleDest
   private startLoad(): Promise<CatalogIndex> {
     // Loads run one at a time, so that an older snapshot never replaces a newer one.
     const load = this.loadQueue.then(async () => {
-      this.index = buildCatalogIndex(await this.catalog.readSnapshot());
+      const { books, neighborRows } = await this.catalog.readSnapshot();
+      this.index = buildCatalogIndex(books, neighborRows);
       return this.index;
     });
     this.loadQueue = load.catch(() => {

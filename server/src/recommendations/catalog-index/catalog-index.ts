@@ -1,18 +1,18 @@
 import type { Category } from '../../books/category.js';
-import { getSubjects } from '../../books/subjects.js';
 import type { BookRow } from '../../database/tables/books.js';
-import { getTasteKeys } from '../../taste/taste-weights.js';
+import type { BookColumns } from './book-columns.js';
+import type { Cooccurrence } from './cooccurrence.js';
 
 /** The columns of a catalog book that recommendations depend on. */
-export type CatalogBook = Pick<
+export type IndexableBook = Pick<
   BookRow,
   | 'id'
   | 'title'
   | 'authors'
   | 'categories'
   | 'is_fiction'
-  | 'published_year'
   | 'avg_rating'
+  | 'published_year'
   | 'ratings_count'
   | 'is_rating_approximate'
   | 'accolades'
@@ -21,52 +21,37 @@ export type CatalogBook = Pick<
   | 'is_box_set'
 >;
 
-export interface IndexedBook extends CatalogBook {
+export interface IndexedBook extends IndexableBook {
   /** The book's index in `CatalogIndex.books`, and in every array of scores. */
   index: number;
   subjects: string[];
+  /** How strongly each of `subjects` characterizes the book. The vector has length 1. */
+  saliences: number[];
+  cooccurrence: Cooccurrence | undefined;
 }
 
-export interface CatalogIndex {
+export interface Postings {
   /** Ordered by `ratings_count` descending, then by id: the order that breaks every tie. */
   books: IndexedBook[];
-  booksById: Map<string, IndexedBook>;
-  booksByCategory: Record<Category, IndexedBook[]>;
   /** Maps each subject and author key to the indexes of its books. */
   postings: Map<string, number[]>;
 }
 
-export function buildCatalogIndex(catalogBooks: readonly CatalogBook[]): CatalogIndex {
-  const books = catalogBooks
-    .toSorted(compareByPopularity)
-    .map((book, index) => ({ index, subjects: getSubjects(book.categories), ...book }));
-
-  const booksById = new Map<string, IndexedBook>();
-  const postings = new Map<string, number[]>();
-  for (const book of books) {
-    booksById.set(book.id, book);
-    for (const key of getTasteKeys(book)) {
-      const bookIndexes = postings.get(key) ?? [];
-      bookIndexes.push(book.index);
-      postings.set(key, bookIndexes);
-    }
-  }
-
-  const booksByCategory = {
-    fiction: books.filter((book) => book.is_fiction),
-    nonfiction: books.filter((book) => !book.is_fiction),
-  };
-  return { books, booksById, booksByCategory, postings };
-}
-
-function compareByPopularity(left: CatalogBook, right: CatalogBook): number {
-  return (right.ratings_count ?? 0) - (left.ratings_count ?? 0) || (left.id < right.id ? -1 : 1);
+export interface CatalogIndex extends Postings {
+  booksById: Map<string, IndexedBook>;
+  booksBySeries: Map<string, IndexedBook[]>;
+  booksWithCovariances: IndexedBook[];
+  columns: BookColumns;
+  /** Per book: 1 if it is eligible for a reader without records. */
+  initialEligibility: Record<Category, Uint8Array>;
+  /** Per book: the length of its vector of subject specificities. */
+  subjectNorms: Float64Array;
 }
 
 /** Returns, for every book, the sum of `weights` over its subjects and authors. */
 export function sumKeyWeights(
-  catalog: CatalogIndex,
-  weights: Iterable<[key: string, weight: number]>,
+  catalog: Postings,
+  weights: readonly [key: string, weight: number][],
 ): Float64Array {
   const sums = new Float64Array(catalog.books.length);
   for (const [key, weight] of weights) {
@@ -78,6 +63,15 @@ export function sumKeyWeights(
 }
 
 /** The inverse document frequency of a subject or author key: high if few books have it. */
-export function getSpecificity(catalog: CatalogIndex, key: string): number {
+export function getSpecificity(catalog: Postings, key: string): number {
   return Math.log1p(catalog.books.length / (catalog.postings.get(key)?.length ?? 1));
+}
+
+export function getBooks(catalog: CatalogIndex, bookIndexes: readonly number[]): IndexedBook[] {
+  return bookIndexes.flatMap((index) => catalog.books[index] ?? []);
+}
+
+/** Returns the catalog books among `bookIds`. */
+export function findBooks(catalog: CatalogIndex, bookIds: readonly string[]): IndexedBook[] {
+  return bookIds.map((id) => catalog.booksById.get(id)).filter((book) => book !== undefined);
 }

@@ -1,16 +1,18 @@
 import type { Category } from '../../books/category.js';
-import { selectWeights, type TasteVectors } from '../../taste/taste-weights.js';
+import { AUTHOR_KEY_PREFIX, selectWeights, type TasteVectors } from '../../taste/taste-weights.js';
 import {
   type CatalogIndex,
+  getBooks,
   type IndexedBook,
   sumKeyWeights,
 } from '../catalog-index/catalog-index.js';
 import type { Slot } from '../slot.js';
-import { hasSharedAuthor } from './content-similarity.js';
-import { listEligibleBooks } from './eligibility.js';
+import { listWidelyRead, selectCandidates } from './candidate-sets.js';
+import { listEligibleIndexes } from './eligibility.js';
+import { estimateLikelihoods } from './likelihood.js';
 import type { Reader } from './reader.js';
 import { explainPick, type Reason } from './reasons.js';
-import { applySlotRule, getSlotLabel } from './slot-rules.js';
+import { applySlotRule, getSlotLabel, getSlotRule } from './slot-rules.js';
 
 export interface PickRequest {
   catalog: CatalogIndex;
@@ -38,27 +40,36 @@ export function pickBooks(request: PickRequest): SlotPick[] {
   const weights = selectWeights(vectors, category);
   const tasteScores = sumKeyWeights(catalog, Object.entries(weights));
   const excludedBooks = [...reader.recordedBooks, ...request.shownBooks];
-  const eligibleBooks = listEligibleBooks(catalog, category, excludedBooks, reader.readBooks);
+  const likelihoods = reader.signals.some(({ book }) => book.cooccurrence)
+    ? estimateLikelihoods(catalog, reader.signals, weights)
+    : undefined;
+  const reasonContext = {
+    signals: reader.signals,
+    weights,
+    areWeightsFiction: weights === vectors.fiction,
+  };
 
-  const isFictionVector = weights === vectors.fiction;
-  const likedSignals = reader.signals.filter(
-    ({ book, weight }) => weight > 0 && book.is_fiction === isFictionVector,
-  );
-
-  const setBooks = [...request.keptBooks];
-  function pickAmong(
-    slot: Slot,
-    conflicts: (book: IndexedBook, setBook: IndexedBook) => boolean,
-  ): IndexedBook | undefined {
-    const books = eligibleBooks.filter((book) =>
-      setBooks.every((setBook) => book !== setBook && !conflicts(book, setBook)),
+  function pickBook(slot: Slot, omittedBooks: readonly IndexedBook[]): IndexedBook | undefined {
+    let candidates = listEligibleIndexes(
+      catalog,
+      category,
+      [...excludedBooks, ...omittedBooks],
+      reader.readBooks,
     );
-    return applySlotRule(slot, books, tasteScores);
+    if (likelihoods) {
+      const pool = slot === 'popular' ? listWidelyRead(candidates) : candidates;
+      candidates = selectCandidates(getSlotRule(slot, pool, catalog, tasteScores), likelihoods);
+    }
+    const index = applySlotRule(getSlotRule(slot, candidates, catalog, tasteScores));
+    return index === undefined ? undefined : catalog.books[index];
   }
 
+  const setBooks = [...request.keptBooks];
   const picks: SlotPick[] = [];
   for (const slot of request.slots) {
-    const book = pickAmong(slot, hasSharedAuthor) ?? pickAmong(slot, () => false);
+    const book =
+      pickBook(slot, [...setBooks, ...listByAuthors(catalog, setBooks)]) ??
+      pickBook(slot, setBooks);
     if (book) {
       setBooks.push(book);
       picks.push({
@@ -66,9 +77,16 @@ export function pickBooks(request: PickRequest): SlotPick[] {
         book_id: book.id,
         label: getSlotLabel(slot, book),
         score: tasteScores[book.index] ?? 0,
-        ...explainPick(slot, book, { catalog, weights, likedSignals }),
+        ...explainPick(slot, book, reasonContext),
       });
     }
   }
   return picks;
+}
+
+/** Returns all books by the authors of `books`. */
+function listByAuthors(catalog: CatalogIndex, books: readonly IndexedBook[]): IndexedBook[] {
+  return books
+    .flatMap((book) => book.authors)
+    .flatMap((author) => getBooks(catalog, catalog.postings.get(AUTHOR_KEY_PREFIX + author) ?? []));
 }

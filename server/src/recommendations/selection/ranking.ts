@@ -1,6 +1,6 @@
 /** Returns the item with the highest score. The earlier item wins a tie. */
 export function findHighest<Item>(
-  items: Iterable<Item>,
+  items: readonly Item[],
   getScore: (item: Item) => number,
 ): Item | undefined {
   return listHighest(items, 1, getScore)[0];
@@ -8,18 +8,23 @@ export function findHighest<Item>(
 
 /** Returns the `count` items with the highest scores, best first, without sorting all of them. */
 export function listHighest<Item>(
-  items: Iterable<Item>,
+  items: readonly Item[],
   count: number,
   getScore: (item: Item) => number,
 ): Item[] {
   const highest: { item: Item; score: number }[] = [];
   let threshold = -Infinity;
-  for (const item of items) {
+  for (let position = 0; position < items.length; position++) {
+    const item = items[position] as Item;
     const score = getScore(item);
     if (score > threshold) {
-      const index = highest.findLastIndex((entry) => entry.score >= score) + 1;
-      highest.splice(index, 0, { item, score });
-      highest.splice(count);
+      highest.splice(highest.findLastIndex((entry) => entry.score >= score) + 1, 0, {
+        item,
+        score,
+      });
+      if (highest.length > count) {
+        highest.pop();
+      }
       threshold = highest[count - 1]?.score ?? -Infinity;
     }
   }

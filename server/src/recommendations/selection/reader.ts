@@ -1,7 +1,12 @@
 import type { ListName } from '../../library/book-records.js';
 import type { HistoryKind } from '../../library/history-values.js';
 import { DISMISSED_WEIGHT, getHistoryWeight, SAVED_WEIGHT } from '../../taste/taste-weights.js';
-import type { CatalogIndex, IndexedBook } from '../catalog-index/catalog-index.js';
+import { type CatalogIndex, findBooks, type IndexedBook } from '../catalog-index/catalog-index.js';
+import type { Evidence } from './likelihood.js';
+
+// How much a record says for, or against, the neighbors of its book. A rating overrides the kind.
+const STRENGTHS_BY_KIND = { loved: 1.2, read: 0.8, saved: 0.4, dismissed: -0.5 };
+const STRENGTHS_BY_RATING = [-0.3, -0.1, 0.45, 0.95, 1.2];
 
 export type RecordKind = HistoryKind | Exclude<ListName, 'history'>;
 
@@ -14,8 +19,7 @@ export interface RecordGroup {
 }
 
 /** A record that counts toward the reader's taste, with its taste weight. */
-export interface Signal {
-  book: IndexedBook;
+export interface Signal extends Evidence {
   kind: RecordKind;
   weight: number;
 }
@@ -32,7 +36,8 @@ export interface Reader {
 export function buildReader(catalog: CatalogIndex, groups: readonly RecordGroup[]): Reader {
   const reader: Reader = { historyEntryCount: 0, recordedBooks: [], readBooks: [], signals: [] };
   for (const group of groups) {
-    const { kind } = group;
+    const { kind, rating } = group;
+    const strength = STRENGTHS_BY_RATING[(rating ?? 0) - 1] ?? STRENGTHS_BY_KIND[kind];
     const weight = getGroupWeight(group);
     if (isHistoryKind(kind)) {
       reader.historyEntryCount += group.book_ids.length;
@@ -43,16 +48,11 @@ export function buildReader(catalog: CatalogIndex, groups: readonly RecordGroup[
         reader.readBooks.push(book);
       }
       if (group.is_after_reset) {
-        reader.signals.push({ book, kind, weight });
+        reader.signals.push({ book, kind, weight, strength });
       }
     }
   }
   return reader;
-}
-
-/** Returns the catalog books among `bookIds`. */
-export function findBooks(catalog: CatalogIndex, bookIds: readonly string[]): IndexedBook[] {
-  return bookIds.map((id) => catalog.booksById.get(id)).filter((book) => book !== undefined);
 }
 
 export function isHistoryKind(kind: RecordKind): kind is HistoryKind {

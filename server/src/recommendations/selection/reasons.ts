@@ -4,9 +4,10 @@ import {
   SUBJECT_KEY_PREFIX,
   type TasteWeights,
 } from '../../taste/taste-weights.js';
-import type { CatalogIndex, IndexedBook } from '../catalog-index/catalog-index.js';
+import type { IndexedBook } from '../catalog-index/catalog-index.js';
 import type { Slot } from '../slot.js';
-import { getContentSimilarity, getSubjectSalience } from './content-similarity.js';
+import { getContentSimilarity } from './content-similarity.js';
+import { getContribution } from './likelihood.js';
 import { findHighest } from './ranking.js';
 import type { Signal } from './reader.js';
 
@@ -20,20 +21,27 @@ export interface Reason {
 }
 
 export interface ReasonContext {
-  catalog: CatalogIndex;
+  signals: readonly Signal[];
   weights: TasteWeights;
-  /** The records that added to `weights`. */
-  likedSignals: Signal[];
+  /** Which category's records `weights` were summed from. */
+  areWeightsFiction: boolean;
 }
 
 export function explainPick(slot: Slot, book: IndexedBook, context: ReasonContext): Reason {
   if (slot === 'acclaimed') {
     return explainAcclaim(book);
   }
+  const contributor = findTopContributor(book, context);
+  if (slot === 'popular' && contributor) {
+    return formatReason('Popular with readers of ', contributor.book.title);
+  }
   if (slot === 'popular' && (book.ratings_count ?? 0) >= MIN_MUCH_READ_RATINGS) {
     return explainPopularity(book, context);
   }
-  return explainByBook(book, context) ?? explainByWeights(book, context);
+  const source = contributor ?? findSimilarSignal(book, context);
+  return source
+    ? formatReason(`Because you ${source.kind} `, source.book.title)
+    : explainByWeights(book, context);
 }
 
 function explainAcclaim(book: IndexedBook): Reason {
@@ -58,15 +66,25 @@ function explainPopularity(book: IndexedBook, context: ReasonContext): Reason {
     : formatReason('A much-read ', getSubjectPhrase(subject).replace(/^an? /, ''));
 }
 
-function explainByBook(book: IndexedBook, context: ReasonContext): Reason | undefined {
-  const links = context.likedSignals
-    .map((signal) => ({
-      signal,
-      similarity: getContentSimilarity(context.catalog, book, signal.book),
-    }))
+/** Finds the reader's book whose co-occurrence with `book` raised its likelihood the most. */
+function findTopContributor(book: IndexedBook, { signals }: ReasonContext): Signal | undefined {
+  const links = signals
+    .filter((signal) => signal.strength > 0)
+    .map((signal) => ({ signal, contribution: getContribution(signal, book, signals.length) }))
+    .filter(({ contribution }) => contribution > 0);
+  return findHighest(links, ({ contribution }) => contribution)?.signal;
+}
+
+/** Finds the reader's book that raised the taste score of `book` and clearly resembles it. */
+function findSimilarSignal(book: IndexedBook, context: ReasonContext): Signal | undefined {
+  const links = listLikedSignals(context)
+    .map((signal) => ({ signal, similarity: getContentSimilarity(book, signal.book) }))
     .filter(({ similarity }) => similarity >= MIN_CONVINCING_SIMILARITY);
-  const link = findHighest(links, ({ signal, similarity }) => signal.weight * similarity ** 2);
-  return link && formatReason(`Because you ${link.signal.kind} `, link.signal.book.title);
+  return findHighest(links, ({ signal, similarity }) => signal.weight * similarity ** 2)?.signal;
+}
+
+function listLikedSignals({ signals, areWeightsFiction }: ReasonContext): Signal[] {
+  return signals.filter(({ book, weight }) => weight > 0 && book.is_fiction === areWeightsFiction);
 }
 
 function explainByWeights(book: IndexedBook, context: ReasonContext): Reason {
@@ -81,7 +99,9 @@ function explainByWeights(book: IndexedBook, context: ReasonContext): Reason {
       ? { reason: 'Something different to try', reason_emphasis: null }
       : formatReason('Something different: ', getSubjectPhrase(firstSubject));
   }
-  const signals = context.likedSignals.filter((signal) => signal.book.subjects.includes(subject));
+  const signals = listLikedSignals(context).filter((signal) =>
+    signal.book.subjects.includes(subject),
+  );
   const kind = findHighest(signals, (signal) => signal.weight)?.kind;
   return formatReason(
     kind ? `Because you ${kind} ` : 'For your taste: ',
@@ -90,13 +110,10 @@ function explainByWeights(book: IndexedBook, context: ReasonContext): Reason {
 }
 
 /** Returns the subject that best describes `book` among those that raised its score. */
-function findLikedSubject(
-  book: IndexedBook,
-  { catalog, weights }: ReasonContext,
-): string | undefined {
+function findLikedSubject(book: IndexedBook, { weights }: ReasonContext): string | undefined {
   return findHighest(
     book.subjects.filter((subject) => (weights[SUBJECT_KEY_PREFIX + subject] ?? 0) > 0),
-    (subject) => getSubjectSalience(catalog, book, subject),
+    (subject) => book.saliences[book.subjects.indexOf(subject)] ?? 0,
   );
 }
 

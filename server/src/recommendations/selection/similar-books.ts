@@ -1,12 +1,13 @@
 import { getTasteKeys } from '../../taste/taste-weights.js';
 import {
   type CatalogIndex,
+  getBooks,
   getSpecificity,
   type IndexedBook,
   sumKeyWeights,
 } from '../catalog-index/catalog-index.js';
 import { getContentSimilarity, hasSharedAuthor } from './content-similarity.js';
-import { listEligibleBooks } from './eligibility.js';
+import { listEligibleIndexes } from './eligibility.js';
 import { listHighest } from './ranking.js';
 
 const SIMILAR_BOOK_COUNT = 10;
@@ -17,6 +18,7 @@ const MAX_BOOKS_PER_AUTHOR = 3;
 const POPULARITY_FACTOR = 0.025;
 const ERA_FACTOR = 0.05;
 const ERA_YEARS = 15;
+const COOCCURRENCE_FACTOR = 1.5;
 
 /** Returns the books to read after `book`, best first. */
 export function selectSimilarBooks(catalog: CatalogIndex, book: IndexedBook): IndexedBook[] {
@@ -25,23 +27,48 @@ export function selectSimilarBooks(catalog: CatalogIndex, book: IndexedBook): In
     getTasteKeys(book).map((key) => [key, getSpecificity(catalog, key)]),
   );
   const category = book.is_fiction ? 'fiction' : 'nonfiction';
-  const related = listEligibleBooks(catalog, category, [book], [book]).filter(
-    (other) => overlaps[other.index],
-  );
-  const shortlist = listHighest(related, SHORTLIST_SIZE, (other) => overlaps[other.index] ?? 0);
-  const ranking = listHighest(shortlist, SHORTLIST_SIZE, (other) =>
-    scoreByContent(catalog, book, other),
+  const affinities = getNeighborAffinities(catalog, book);
+  const eligibleIndexes = listEligibleIndexes(catalog, category, [book], [book]);
+  const shortlist = new Set([
+    ...eligibleIndexes.filter((index) => affinities.has(index)),
+    ...listHighest(
+      eligibleIndexes.filter((index) => overlaps[index]),
+      SHORTLIST_SIZE,
+      (index) => overlaps[index] ?? 0,
+    ),
+  ]);
+  const ranking = listHighest(
+    getBooks(catalog, [...shortlist]),
+    SHORTLIST_SIZE,
+    (other) =>
+      scoreByContent(book, other) + COOCCURRENCE_FACTOR * (affinities.get(other.index) ?? 0),
   );
   return limitAuthors(ranking).slice(0, SIMILAR_BOOK_COUNT);
 }
 
-function scoreByContent(catalog: CatalogIndex, book: IndexedBook, other: IndexedBook): number {
+/** Maps the indexes of a book's neighbors to their correlation with it, scaled to at most 1. */
+function getNeighborAffinities(
+  catalog: CatalogIndex,
+  { cooccurrence }: IndexedBook,
+): Map<number, number> {
+  if (!cooccurrence) {
+    return new Map();
+  }
+  const correlations = Array.from(cooccurrence.neighborIndexes, (index, position) => {
+    const likedShare = catalog.books[index]?.cooccurrence?.likedShare ?? 1;
+    return { index, value: (cooccurrence.lifts[position] ?? 0) / Math.sqrt(likedShare) };
+  });
+  const scale = cooccurrence.confidence / Math.max(...correlations.map(({ value }) => value));
+  return new Map(correlations.map(({ index, value }) => [index, value * scale]));
+}
+
+function scoreByContent(book: IndexedBook, other: IndexedBook): number {
   const yearGap =
     book.published_year === null || other.published_year === null
       ? ERA_YEARS
       : Math.abs(book.published_year - other.published_year);
   return (
-    getContentSimilarity(catalog, book, other) +
+    getContentSimilarity(book, other) +
     POPULARITY_FACTOR * Math.log1p(other.ratings_count ?? 0) -
     ERA_FACTOR * Math.log1p(yearGap / ERA_YEARS)
   );

@@ -1,58 +1,51 @@
-import type { IndexedBook } from '../catalog-index/catalog-index.js';
+import type { CatalogIndex, IndexedBook } from '../catalog-index/catalog-index.js';
 import type { Slot } from '../slot.js';
 import { findHighest } from './ranking.js';
 
 const MIN_CRITICALLY_LOVED_RATINGS = 50;
 
-/** Returns the books among which the rule of `slot` chooses. */
-export function listQualifiedBooks(
-  slot: Slot,
-  books: readonly IndexedBook[],
-  tasteScores: Float64Array,
-): readonly IndexedBook[] {
-  switch (slot) {
-    case 'taste':
-      return books;
-    case 'popular': {
-      const matches = books.filter((book) => (tasteScores[book.index] ?? 0) > 0);
-      return matches.length > 0 ? matches : books;
-    }
-    case 'acclaimed': {
-      const winners = books.filter(hasAccolades);
-      return winners.length > 0 ? winners : books.filter(hasEnoughRatings);
-    }
-  }
+/** What the rule of a slot makes of a list of books: it picks the highest score that qualifies. */
+export interface SlotRule {
+  qualifiedIndexes: readonly number[];
+  scores: Float64Array;
 }
 
-/** Picks the book for `slot`. `candidates` are in catalog order, which breaks ties. */
-export function applySlotRule(
+export function getSlotRule(
   slot: Slot,
-  candidates: readonly IndexedBook[],
+  bookIndexes: readonly number[],
+  catalog: CatalogIndex,
   tasteScores: Float64Array,
-): IndexedBook | undefined {
-  return findHighest(listQualifiedBooks(slot, candidates, tasteScores), (book) => {
-    if (slot === 'popular') {
-      // Tenths of a star are integers, so equal products compare as equal.
-      return (book.ratings_count ?? 0) * Math.round((book.avg_rating ?? 0) * 10);
-    }
-    if (slot === 'acclaimed' && !hasAccolades(book)) {
-      return book.avg_rating ?? 0;
-    }
-    return tasteScores[book.index] ?? 0;
-  });
+): SlotRule {
+  const { ratingProducts, accoladeCounts, averageRatings } = catalog.columns;
+  if (slot === 'taste') {
+    return { qualifiedIndexes: bookIndexes, scores: tasteScores };
+  }
+  if (slot === 'popular') {
+    const matches = bookIndexes.filter((index) => (tasteScores[index] ?? 0) > 0);
+    return { qualifiedIndexes: matches.length > 0 ? matches : bookIndexes, scores: ratingProducts };
+  }
+  const winners = bookIndexes.filter((index) => accoladeCounts[index]);
+  if (winners.length > 0) {
+    return { qualifiedIndexes: winners, scores: tasteScores };
+  }
+  return {
+    qualifiedIndexes: bookIndexes.filter((index) => hasEnoughRatings(catalog.books[index])),
+    scores: averageRatings,
+  };
+}
+
+/** Returns the index of the pick. Indexes are ascending, so catalog order breaks ties. */
+export function applySlotRule({ qualifiedIndexes, scores }: SlotRule): number | undefined {
+  return findHighest(qualifiedIndexes, (index) => scores[index] ?? 0);
 }
 
 export function getSlotLabel(slot: Slot, book: IndexedBook): string {
   if (slot === 'acclaimed') {
-    return hasAccolades(book) ? 'Acclaimed' : 'Critically loved';
+    return book.accolades.length > 0 ? 'Acclaimed' : 'Critically loved';
   }
   return slot === 'taste' ? 'Taste match' : 'Popular';
 }
 
-function hasAccolades(book: IndexedBook): boolean {
-  return book.accolades.length > 0;
-}
-
-function hasEnoughRatings(book: IndexedBook): boolean {
-  return book.avg_rating !== null && (book.ratings_count ?? 0) >= MIN_CRITICALLY_LOVED_RATINGS;
+function hasEnoughRatings(book: IndexedBook | undefined): boolean {
+  return book?.avg_rating != null && (book.ratings_count ?? 0) >= MIN_CRITICALLY_LOVED_RATINGS;
 }
