@@ -2,8 +2,7 @@ import { Controller, Get, Query, StreamableFile } from '@nestjs/common';
 import { ApiOkResponse, ApiProduces } from '@nestjs/swagger';
 
 import { UserId } from '../auth/session.decorator.js';
-import { LocalDate } from '../http/local-date.decorator.js';
-import { TimeZone } from '../imports/time-zone.decorator.js';
+import { LocalDate, TimeZone } from '../http/local-date.decorator.js';
 import { type ExportQuery, exportQuerySchema } from './exports.schemas.js';
 import { ExportsService } from './exports.service.js';
 

@@ -6,13 +6,20 @@ import { createInputError } from './validation.pipe.js';
 // Constructing a formatter costs far more than using one. Only valid zone names are cached.
 const formattersByZone = new Map<string, Intl.DateTimeFormat>();
 
-/** Today's date, as YYYY-MM-DD, in the IANA zone of the `X-Time-Zone` header (default UTC). */
-export const LocalDate = createParamDecorator((_: unknown, context: ExecutionContext): string => {
-  const timeZone = context.switchToHttp().getRequest<Request>().header('X-Time-Zone') ?? 'UTC';
-  return getFormatter(timeZone.toLowerCase()).format(new Date());
-});
+/** The IANA zone of the `X-Time-Zone` header (default UTC). */
+export const TimeZone = createParamDecorator(
+  (_: unknown, context: ExecutionContext): string =>
+    getFormatter(context).resolvedOptions().timeZone,
+);
 
-function getFormatter(timeZone: string): Intl.DateTimeFormat {
+/** Today's date, as YYYY-MM-DD, in the request's time zone. */
+export const LocalDate = createParamDecorator((_: unknown, context: ExecutionContext): string =>
+  getFormatter(context).format(new Date()),
+);
+
+function getFormatter(context: ExecutionContext): Intl.DateTimeFormat {
+  const request = context.switchToHttp().getRequest<Request>();
+  const timeZone = (request.header('X-Time-Zone') ?? 'UTC').toLowerCase();
   const formatter = formattersByZone.get(timeZone) ?? createFormatter(timeZone);
   formattersByZone.set(timeZone, formatter);
   return formatter;

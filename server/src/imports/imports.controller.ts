@@ -2,7 +2,7 @@ import { Body, Controller, Post, Query, UseInterceptors } from '@nestjs/common';
 import { ApiBody, ApiConsumes } from '@nestjs/swagger';
 
 import { UserId } from '../auth/session.decorator.js';
-import { LocalDate } from '../http/local-date.decorator.js';
+import { LocalDate, TimeZone } from '../http/local-date.decorator.js';
 import { RespondsWith } from '../http/responds-with.decorator.js';
 import { CsvBodyInterceptor } from './csv-body.interceptor.js';
 import {
@@ -12,7 +12,6 @@ import {
   importReportSchema,
 } from './imports.schemas.js';
 import { ImportsService } from './imports.service.js';
-import { TimeZone } from './time-zone.decorator.js';
 
 @Controller('imports')
 export class ImportsController {
