@@ -34,25 +34,34 @@ const getStatusQuery = prepareQuery((client) =>
     .where(eq(profiles.id, sql.placeholder('userId'))),
 );
 
+const getRecordGroupsQuery = prepareQuery((client) =>
+  client
+    .select({
+      kind: sql<RecordGroup['kind']>`kind`,
+      rating: sql<number | null>`rating`,
+      is_after_reset: sql<boolean>`changed_at > coalesce(
+        (SELECT taste_reset_at FROM ${profiles} WHERE id = ${sql.placeholder('userId')}), '-infinity'
+      ) AS is_after_reset`,
+      book_ids: sql<string[]>`json_agg(book_id)`,
+    })
+    .from(
+      sql`(
+        SELECT user_id, book_id, changed_at, kind::text, rating FROM ${historyEntries}
+        UNION ALL SELECT user_id, book_id, changed_at, 'saved', NULL FROM ${savedBooks}
+        UNION ALL SELECT user_id, book_id, changed_at, 'dismissed', NULL FROM ${dismissals}
+      ) AS records`,
+    )
+    .where(sql`user_id = ${sql.placeholder('userId')}`)
+    .groupBy(sql`kind, rating, is_after_reset`),
+);
+
 @Injectable()
 export class ReaderRepository {
   constructor(private readonly database: Database) {}
 
   /** Returns all of a reader's records. A row per group is far cheaper to read than one per book. */
-  async listRecordGroups(userId: string): Promise<RecordGroup[]> {
-    const { rows } = await this.database.client.execute<Pick<RecordGroup, keyof RecordGroup>>(sql`
-      SELECT kind, rating, json_agg(book_id) AS book_ids,
-        changed_at > coalesce(
-          (SELECT taste_reset_at FROM ${profiles} WHERE id = ${userId}), '-infinity'
-        ) AS is_after_reset
-      FROM (
-        SELECT user_id, book_id, changed_at, kind::text, rating FROM ${historyEntries}
-        UNION ALL SELECT user_id, book_id, changed_at, 'saved', NULL FROM ${savedBooks}
-        UNION ALL SELECT user_id, book_id, changed_at, 'dismissed', NULL FROM ${dismissals}
-      ) AS records
-      WHERE user_id = ${userId}
-      GROUP BY kind, rating, is_after_reset`);
-    return rows;
+  listRecordGroups(userId: string): Promise<RecordGroup[]> {
+    return getRecordGroupsQuery(this.database.client).execute({ userId });
   }
 
   /** Returns what decides whether the reader can get a set of `category` on `day`. */

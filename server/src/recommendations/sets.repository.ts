@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { Injectable } from '@nestjs/common';
-import { and, desc, eq, inArray, not, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, not, sql } from 'drizzle-orm';
 
 import type { Category } from '../books/category.js';
 import { Database } from '../database/database.js';
@@ -19,6 +19,7 @@ import type { Slot } from './slot.js';
 
 export type SetWithItems = SetRow & { items: (ItemRow & { book: BookRow })[] };
 
+const IS_OF_READER = eq(sets.user_id, sql.placeholder('userId'));
 const IS_IN_CATEGORY = eq(sets.category, sql.placeholder('category'));
 const SET_CONDITIONS = {
   byId: eq(sets.id, sql.placeholder('setId')),
@@ -33,8 +34,36 @@ const getSetQuery = prepareQuery((client, lookup: SetLookup) =>
     .from(sets)
     .leftJoin(items, and(eq(items.set_id, sets.id), not(items.is_replaced)))
     .leftJoin(books, eq(books.id, items.book_id))
-    .where(and(eq(sets.user_id, sql.placeholder('userId')), SET_CONDITIONS[lookup]))
+    .where(and(IS_OF_READER, SET_CONDITIONS[lookup]))
     .orderBy(items.slot),
+);
+
+const getShownBooksQuery = prepareQuery((client) => {
+  const recentSetIds = client
+    .select({ id: sets.id })
+    .from(sets)
+    .where(and(IS_OF_READER, IS_IN_CATEGORY))
+    .orderBy(desc(sets.sequence_number))
+    .limit(sql.placeholder('setCount'));
+  // An array keeps the plan on the index: PostgreSQL cannot know that the limit is small.
+  return client
+    .select({ book_id: items.book_id })
+    .from(items)
+    .where(sql`${items.set_id} = ANY(ARRAY${recentSetIds})`);
+});
+
+const getSupersedeQuery = prepareQuery((client) =>
+  client.update(sets).set({ status: 'superseded' }).where(and(IS_OF_READER, SET_CONDITIONS.active)),
+);
+
+const getInsertSetQuery = prepareQuery((client) =>
+  client.insert(sets).values({
+    id: sql.placeholder('id'),
+    user_id: sql.placeholder('userId'),
+    category: sql.placeholder('category'),
+    idempotency_key: sql.placeholder('key'),
+    created_at: sql.placeholder('created_at'),
+  }),
 );
 
 @Injectable()
@@ -69,16 +98,11 @@ export class SetsRepository {
 
   /** Returns the books of the last `setCount` sets, replaced ones included. */
   async listShownBookIds(userId: string, category: Category, setCount: number): Promise<string[]> {
-    const recentSetIds = this.database.client
-      .select({ id: sets.id })
-      .from(sets)
-      .where(matchSets(userId, category))
-      .orderBy(desc(sets.sequence_number))
-      .limit(setCount);
-    const rows = await this.database.client
-      .select({ book_id: items.book_id })
-      .from(items)
-      .where(inArray(items.set_id, recentSetIds));
+    const rows = await getShownBooksQuery(this.database.client).execute({
+      userId,
+      category,
+      setCount,
+    });
     return rows.map((row) => row.book_id);
   }
 
@@ -93,14 +117,10 @@ export class SetsRepository {
     category: Category,
     idempotencyKey: string | undefined,
   ): Promise<Pick<SetRow, 'id' | 'category' | 'created_at'>> {
-    await this.database.client
-      .update(sets)
-      .set({ status: 'superseded' })
-      .where(and(matchSets(userId, category), eq(sets.status, 'active')));
+    const { client } = this.database;
     const set = { id: randomUUID(), category, created_at: new Date() };
-    await this.database.client
-      .insert(sets)
-      .values({ ...set, user_id: userId, idempotency_key: idempotencyKey });
+    await getSupersedeQuery(client).execute({ userId, category });
+    await getInsertSetQuery(client).execute({ ...set, userId, key: idempotencyKey ?? null });
     return set;
   }
 
@@ -135,8 +155,4 @@ export class SetsRepository {
     const setItems = rows.flatMap(({ item, book }) => (item && book ? { ...item, book } : []));
     return rows[0] && { ...rows[0].set, items: setItems };
   }
-}
-
-function matchSets(userId: string, category: Category): SQL | undefined {
-  return and(eq(sets.user_id, userId), eq(sets.category, category));
 }

@@ -62,6 +62,14 @@ describe('with co-occurrence data', () => {
     );
   });
 
+  it('cites the readers of that book if the two share nothing else', () => {
+    const books = BOOKS.map((book) =>
+      book.id === 'North' ? { ...book, categories: ['Heist'] } : book,
+    );
+
+    expect(pickTaste({ North: 'loved' }, books)?.reason).toBe('Liked by readers of North');
+  });
+
   it('names that book for the popular pick too', () => {
     const [pick] = pickSet(
       buildCatalog(BOOKS, AUDIENCES),

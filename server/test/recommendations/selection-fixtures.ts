@@ -4,7 +4,7 @@ import { buildCatalogIndex } from '../../src/recommendations/catalog-index/build
 import type { IndexableBook } from '../../src/recommendations/catalog-index/catalog-index.js';
 import { pickBooks } from '../../src/recommendations/selection/pick-books.js';
 import { buildReader, type RecordKind } from '../../src/recommendations/selection/reader.js';
-import { SLOTS } from '../../src/recommendations/slot.js';
+import { type Slot, SLOTS } from '../../src/recommendations/slot.js';
 import { computeNeighbors } from '../../src/similarity/compute-neighbors.js';
 import { computeVectors } from '../../src/taste/taste-weights.js';
 
@@ -56,10 +56,16 @@ export function buildTestReader(catalog: Catalog, records: RecordFixtures) {
   );
 }
 
+interface SetOptions {
+  category?: Category;
+  slots?: readonly Slot[];
+  shownIds?: string[];
+}
+
 export function pickSet(
   catalog: Catalog,
   records: RecordFixtures,
-  { category = 'fiction' as Category, slots = [...SLOTS], shownIds = [] as string[] } = {},
+  { category = 'fiction', slots = SLOTS, shownIds = [] }: SetOptions = {},
 ) {
   const reader = buildTestReader(catalog, records);
   return pickBooks({

@@ -27,17 +27,15 @@ beforeEach(async () => {
 async function addReaders(count: number, bookIds: string[], rating: number | null = null) {
   for (let index = 0; index < count; index++) {
     const { id } = await createReader();
-    await database.client
-      .insert(historyEntries)
-      .values(
-        bookIds.map((book_id) => ({
-          user_id: id,
-          book_id,
-          rating,
-          kind: 'read' as const,
-          source: 'detail' as const,
-        })),
-      );
+    await database.client.insert(historyEntries).values(
+      bookIds.map((book_id) => ({
+        user_id: id,
+        book_id,
+        rating,
+        kind: 'read' as const,
+        source: 'detail' as const,
+      })),
+    );
   }
 }
 

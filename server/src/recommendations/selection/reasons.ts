@@ -6,13 +6,13 @@ import {
 } from '../../taste/taste-weights.js';
 import type { IndexedBook } from '../catalog-index/catalog-index.js';
 import type { Slot } from '../slot.js';
-import { getContentSimilarity } from './content-similarity.js';
+import { getContentSimilarity, hasSharedAuthor } from './content-similarity.js';
 import { getContribution } from './likelihood.js';
 import { findHighest } from './ranking.js';
 import type { Signal } from './reader.js';
 
-// Reached by a shared author, series or specific subject, but not by one broad subject.
-const MIN_CONVINCING_SIMILARITY = 0.4;
+// Reached by a shared series or specific subjects, but not by broad subjects alone.
+const MIN_CONVINCING_SIMILARITY = 0.5;
 const MIN_MUCH_READ_RATINGS = 1000;
 
 export interface Reason {
@@ -37,6 +37,10 @@ export function explainPick(slot: Slot, book: IndexedBook, context: ReasonContex
   }
   if (slot === 'popular' && (book.ratings_count ?? 0) >= MIN_MUCH_READ_RATINGS) {
     return explainPopularity(book, context);
+  }
+  if (contributor && getContentSimilarity(book, contributor.book) === 0) {
+    // Nothing but their readers links the two books, so the reason says exactly that.
+    return formatReason('Liked by readers of ', contributor.book.title);
   }
   const source = contributor ?? findSimilarSignal(book, context);
   return source
@@ -79,7 +83,10 @@ function findTopContributor(book: IndexedBook, { signals }: ReasonContext): Sign
 function findSimilarSignal(book: IndexedBook, context: ReasonContext): Signal | undefined {
   const links = listLikedSignals(context)
     .map((signal) => ({ signal, similarity: getContentSimilarity(book, signal.book) }))
-    .filter(({ similarity }) => similarity >= MIN_CONVINCING_SIMILARITY);
+    .filter(
+      ({ signal, similarity }) =>
+        similarity >= MIN_CONVINCING_SIMILARITY || hasSharedAuthor(book, signal.book),
+    );
   return findHighest(links, ({ signal, similarity }) => signal.weight * similarity ** 2)?.signal;
 }
 
