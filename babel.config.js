@@ -10,7 +10,7 @@ module.exports = {
   overrides: [
     {
       test: (filename) => filename === require.resolve('./index.js'),
-      plugins: ['./scripts/inlineApiUrlPlugin.js'],
+      plugins: ['./scripts/inlineUrlsPlugin.js'],
     },
   ],
 };

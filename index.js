@@ -6,7 +6,11 @@ import { storeBilling } from '@/platform/phone/storeBilling';
 
 import { name as appName } from './app.json';
 
-// scripts/inlineApiUrlPlugin.js validates and inlines TERCET_API_URL when the bundle is built.
-const services = createPhoneServices(process.env.TERCET_API_URL, storeBilling);
+// scripts/inlineUrlsPlugin.js validates and inlines both URLs when the bundle is built.
+const services = createPhoneServices({
+  apiBaseUrl: process.env.TERCET_API_URL,
+  privacyPolicyUrl: process.env.TERCET_PRIVACY_POLICY_URL,
+  billing: storeBilling,
+});
 
 AppRegistry.registerComponent(appName, () => () => <App services={services} />);

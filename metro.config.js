@@ -7,8 +7,8 @@ function createDirectoryPattern(directory) {
 }
 
 module.exports = mergeConfig(getDefaultConfig(__dirname), {
-  // The URL is inlined into index.js, so a cached transform is valid for one URL only.
-  cacheVersion: process.env.TERCET_API_URL ?? 'none',
+  // The URLs are inlined into index.js, so a cached transform is valid for one pair only.
+  cacheVersion: `${process.env.TERCET_API_URL} ${process.env.TERCET_PRIVACY_POLICY_URL}`,
   // The server has its own node_modules, which Metro would otherwise crawl and watch.
   resolver: { blockList: createDirectoryPattern('server') },
 });

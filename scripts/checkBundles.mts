@@ -39,7 +39,11 @@ function buildBundle(platform: string, bundlePath: string): void {
   ];
   execFileSync(process.execPath, [path.join(reactNativeRoot, 'cli.js'), 'bundle', ...options], {
     cwd: projectRoot,
-    env: { TERCET_API_URL: 'https://api.example.com', ...process.env },
+    env: {
+      TERCET_API_URL: 'https://api.example.com',
+      TERCET_PRIVACY_POLICY_URL: 'https://example.com/privacy',
+      ...process.env,
+    },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
 }

@@ -16,6 +16,10 @@ interface SourceCodeModule extends TurboModule {
 const { scriptURL } =
   TurboModuleRegistry.getEnforcing<SourceCodeModule>('SourceCode').getConstants();
 const apiBaseUrl = `http://${new URL(scriptURL).hostname}:${API_PORT}`;
-const services = createPhoneServices(apiBaseUrl, createFakeBilling());
+const services = createPhoneServices({
+  apiBaseUrl,
+  privacyPolicyUrl: 'https://example.com/privacy',
+  billing: createFakeBilling(),
+});
 
 AppRegistry.registerComponent(appName, () => () => <App services={services} />);

@@ -42,6 +42,7 @@ function getInstallId(): Promise<string> {
 export function createBrowserServices(apiBaseUrl: string, billing: Billing): PlatformServices {
   return {
     apiBaseUrl,
+    privacyPolicyUrl: 'https://example.com/privacy',
     appVersion: version,
     billing,
     shareText: (message) => navigator.clipboard.writeText(message),

@@ -35,6 +35,7 @@ export interface DatePickerProps {
 /** Everything that differs between a release, a development build, the preview and the tests. */
 export interface PlatformServices {
   apiBaseUrl: string;
+  privacyPolicyUrl: string;
   appVersion: string;
   billing: Billing;
   /** Both share functions also resolve when the reader closes the share sheet. */

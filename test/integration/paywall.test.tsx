@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { findHeading, launchSettings, pressAndSettle } from '../support/accountScreens';
 import { pressButton } from '../support/bookScreens';
@@ -20,6 +21,15 @@ test.each([
   await launchPaywall(device);
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('the Paywall links to the privacy policy', async () => {
+  jest.mocked(Linking.openURL).mockClear().mockResolvedValueOnce(true);
+  await launchPaywall();
+
+  await pressButton('Privacy policy');
+
+  expect(Linking.openURL).toHaveBeenCalledWith('https://example.com/privacy');
 });
 
 test('buying is disabled until the price has loaded', async () => {

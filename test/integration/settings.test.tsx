@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { useAnalyticsStore } from '@/features/analytics/analytics';
 import { setAppearance, useAppearanceStore } from '@/theme/appearanceStore';
@@ -12,8 +13,17 @@ import {
   openLink,
   pressAndSettle,
 } from '../support/accountScreens';
-import { launchBookDetail } from '../support/bookScreens';
+import { launchBookDetail, pressButton } from '../support/bookScreens';
 import { TestDevice } from '../support/TestDevice';
+
+test('Settings links to the privacy policy', async () => {
+  jest.mocked(Linking.openURL).mockClear().mockResolvedValueOnce(true);
+  await launchSettings(new TestDevice());
+
+  await pressButton('Privacy policy');
+
+  expect(Linking.openURL).toHaveBeenCalledWith('https://example.com/privacy');
+});
 
 describe('preferences', () => {
   test('the default category is stored in the account', async () => {

@@ -59,6 +59,7 @@ export class TestDevice {
   constructor(private readonly options: TestDeviceOptions = {}) {
     this.services = {
       apiBaseUrl: 'https://api.example.com',
+      privacyPolicyUrl: 'https://example.com/privacy',
       appVersion: '1.0.0',
       billing: this.billing,
       shareText: jest.fn(() => Promise.resolve()),

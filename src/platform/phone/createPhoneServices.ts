@@ -2,18 +2,18 @@ import { Appearance } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import { getVersion } from 'react-native-device-info';
 
-import type { Billing } from '../billing';
 import type { PlatformServices } from '../services';
 import { getInstallId } from './installId';
 import { PhoneDatePicker } from './PhoneDatePicker';
 import { pickCsvFile } from './pickCsvFile';
 import { shareFile, shareText } from './sharing';
 
-export function createPhoneServices(apiBaseUrl: string, billing: Billing): PlatformServices {
+type BuildServices = Pick<PlatformServices, 'apiBaseUrl' | 'privacyPolicyUrl' | 'billing'>;
+
+export function createPhoneServices(buildServices: BuildServices): PlatformServices {
   return {
-    apiBaseUrl,
+    ...buildServices,
     appVersion: getVersion(),
-    billing,
     shareText,
     shareFile,
     pickCsvFile,
