@@ -98,7 +98,7 @@ function ChartHint({ icon, message }: { icon: LucideIcon; message: string }): Re
 const styles = StyleSheet.create({
   title: { marginTop: spacing.lg },
   totals: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  total: { flexGrow: 1, minWidth: '47.5%', padding: spacing.lg },
+  total: { flexGrow: 1, minWidth: '40%', padding: spacing.lg },
   hint: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   hintText: { flex: 1 },
 });
