@@ -8,6 +8,14 @@ import { useTheme } from '@/theme/ThemeProvider';
 
 import type { DatePickerProps } from '../services';
 
+/**
+ * Hermes caches the UTC offset, while the native picker follows a change of time zone. Noon is the
+ * same calendar date in both while their offsets differ by less than 12 hours.
+ */
+function parseLocalNoon(date: string): Date {
+  return parseISO(`${date}T12:00`);
+}
+
 export function PhoneDatePicker({
   value,
   maximumDate,
@@ -22,8 +30,8 @@ export function PhoneDatePicker({
     <DateTimePicker
       mode="date"
       display={isDialog ? 'default' : 'inline'}
-      value={parseISO(value)}
-      maximumDate={parseISO(maximumDate)}
+      value={parseLocalNoon(value)}
+      maximumDate={parseLocalNoon(maximumDate)}
       accentColor={colors.accentText}
       accessibilityLabel={accessibilityLabel}
       onDismiss={onDismiss}

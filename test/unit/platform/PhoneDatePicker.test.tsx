@@ -20,8 +20,8 @@ beforeEach(() => {
   );
 });
 
-test('opens on local midnight of the calendar date', () => {
-  expect(screen.getByLabelText('Finish date')).toHaveProp('value', new Date(2026, 2, 8));
+test('opens on local noon of the calendar date', () => {
+  expect(screen.getByLabelText('Finish date')).toHaveProp('value', new Date(2026, 2, 8, 12));
 });
 
 test('reports the local calendar date of the choice', () => {
