@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Platform, ScrollView, View } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles } from '@/theme/createStyles';
 import { radii, spacing } from '@/theme/tokens';
@@ -29,15 +29,20 @@ export function SheetContent({
 }: SheetContentProps): ReactElement {
   const styles = useStyles();
   const hasLargeText = useHasLargeText();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
+  // The sheet measures its content without a height limit, so taller content would not scroll.
+  const maxHeight = useSafeAreaFrame().height - top;
+  // iOS adds the bottom inset to the detent and to the scroll view itself.
+  const paddingBottom = spacing.xl + (Platform.OS === 'ios' ? 0 : bottom);
   return (
     <ScrollView
       nestedScrollEnabled
       automaticallyAdjustKeyboardInsets
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.sheet}
-      contentContainerStyle={[styles.content, { paddingBottom: bottom + spacing.xl }]}
+      contentInsetAdjustmentBehavior="always"
+      style={[styles.sheet, { maxHeight }]}
+      contentContainerStyle={[styles.content, { paddingBottom }]}
     >
       <View style={styles.header}>
         {!hasLargeText && leading}
