@@ -47,7 +47,7 @@ export function selectCards(request: CardRequest, count = CARD_COUNT): IndexedBo
   const skips = [...new Set(skippedBooks)].filter((book) => !recordedBooks.has(book));
   const answers = [
     ...skips.map((book) => ({ book, weight: SKIP_WEIGHT, isRead: false })),
-    ...reader.signals.map(({ book, weight, kind }) => ({
+    ...reader.recentSignals.map(({ book, weight, kind }) => ({
       book,
       weight,
       isRead: isHistoryKind(kind),

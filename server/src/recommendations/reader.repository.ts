@@ -42,13 +42,13 @@ const getRecordGroupsQuery = prepareQuery((client) =>
       is_after_reset: sql<boolean>`changed_at > coalesce(
         (SELECT taste_reset_at FROM ${profiles} WHERE id = ${sql.placeholder('userId')}), '-infinity'
       ) AS is_after_reset`,
-      book_ids: sql<string[]>`json_agg(book_id)`,
+      book_ids: sql<string[]>`json_agg(book_id ORDER BY created_at DESC)`,
     })
     .from(
       sql`(
-        SELECT user_id, book_id, changed_at, kind::text, rating FROM ${historyEntries}
-        UNION ALL SELECT user_id, book_id, changed_at, 'saved', NULL FROM ${savedBooks}
-        UNION ALL SELECT user_id, book_id, changed_at, 'dismissed', NULL FROM ${dismissals}
+        SELECT user_id, book_id, created_at, changed_at, kind::text, rating FROM ${historyEntries}
+        UNION ALL SELECT user_id, book_id, created_at, changed_at, 'saved', NULL FROM ${savedBooks}
+        UNION ALL SELECT user_id, book_id, created_at, changed_at, 'dismissed', NULL FROM ${dismissals}
       ) AS records`,
     )
     .where(sql`user_id = ${sql.placeholder('userId')}`)

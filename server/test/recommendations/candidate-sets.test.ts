@@ -4,6 +4,7 @@ import {
   listWidelyRead,
   selectCandidates,
 } from '../../src/recommendations/selection/candidate-sets.js';
+import { buildReader } from '../../src/recommendations/selection/reader.js';
 import {
   type Audience,
   type BookFixture,
@@ -97,6 +98,19 @@ describe('with co-occurrence data', () => {
   });
 });
 
+describe('a long history', () => {
+  it('keeps the 100 newest records of each kind as evidence', () => {
+    const rows = buildBookRows('book', 102, ['Western']);
+    const group = { rating: null, is_after_reset: true };
+    const { recentSignals } = buildReader(buildCatalog(rows), [
+      { ...group, kind: 'loved', book_ids: getIds(rows.slice(0, 101)) },
+      { ...group, kind: 'dismissed', book_ids: ['book-102'] },
+    ]);
+
+    expect(recentSignals.slice(99).map(({ book }) => book.id)).toEqual(['book-100', 'book-102']);
+  });
+});
+
 describe("without co-occurrence data for the reader's books", () => {
   it('makes every eligible book a candidate', () => {
     expect(pickTaste({ North: 'loved' }, BOOKS, AUDIENCES.slice(1))?.book_id).toBe('same-subjects');
@@ -104,12 +118,12 @@ describe("without co-occurrence data for the reader's books", () => {
 });
 
 describe('candidate sets', () => {
-  const qualifiedIndexes = Array.from({ length: 100 }, (_, index) => index);
+  const qualifiedIndexes = Int32Array.from({ length: 100 }, (_, index) => index);
   const risingLikelihoods = Float64Array.from(qualifiedIndexes, (index) => index / 100);
   const scores = new Float64Array(100);
 
   it('are the five likeliest books if the rule favors none', () => {
-    expect(selectCandidates({ qualifiedIndexes, scores }, risingLikelihoods)).toEqual([
+    expect([...selectCandidates({ qualifiedIndexes, scores }, risingLikelihoods)]).toEqual([
       95, 96, 97, 98, 99,
     ]);
   });
@@ -117,10 +131,10 @@ describe('candidate sets', () => {
   it('omit a weaker book that the rule would pick', () => {
     const rule = { qualifiedIndexes, scores: scores.with(95, 1) };
 
-    expect(selectCandidates(rule, risingLikelihoods)).toEqual([94, 96, 97, 98, 99]);
+    expect([...selectCandidates(rule, risingLikelihoods)]).toEqual([94, 96, 97, 98, 99]);
   });
 
   it('come from the most rated tenth for Popular', () => {
-    expect(listWidelyRead(qualifiedIndexes)).toEqual([0, 1, 2, 3, 4, 5, 6, 7, 8, 9]);
+    expect([...listWidelyRead(qualifiedIndexes)]).toEqual([0, 1, 2, 3, 4, 5, 6, 7, 8, 9]);
   });
 });

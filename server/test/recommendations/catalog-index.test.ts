@@ -46,7 +46,9 @@ describe('catalog index', () => {
 
     expect(await service.getIndex()).toBe(previousIndex);
     finishLoad();
-    expect((await service.getIndex()).booksById.has('late')).toBe(true);
+    await expect
+      .poll(async () => (await service.getIndex()).booksById.has('late'), { timeout: 30_000 })
+      .toBe(true);
   });
 
   it('retries a failed load on the next request', async () => {

@@ -15,7 +15,11 @@ export interface BookColumns {
 
 export function buildBookColumns(books: readonly IndexedBook[]): BookColumns {
   function buildColumn(getValue: (book: IndexedBook) => number): Float64Array {
-    return new Float64Array(books.map(getValue));
+    const column = new Float64Array(books.length);
+    for (const book of books) {
+      column[book.index] = getValue(book);
+    }
+    return column;
   }
 
   const highestRatingsCount = Math.max(1, books[0]?.ratings_count ?? 0);

@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { getSubjects, isFictionGenre, isNonfictionGenre } from '../../books/subjects.js';
 import type { NeighborRow } from '../../database/tables/book-neighbors.js';
 import { getTasteKeys, SUBJECT_KEY_PREFIX } from '../../taste/taste-weights.js';
@@ -17,39 +19,87 @@ import { isInOrder } from './series-order.js';
 const SUBJECT_ORDER_DECAY = 0.85;
 const THEME_FACTOR = 0.7;
 
+const BATCH_SIZE = 2000;
+
+type Steps<Result> = Generator<undefined, Result>;
+
 export function buildCatalogIndex(
   catalogBooks: readonly IndexableBook[],
   neighborRows: readonly NeighborRow[] = [],
 ): CatalogIndex {
-  const books = catalogBooks.toSorted(compareByPopularity).map(createIndexedBook);
-  const booksById = new Map(books.map((book) => [book.id, book]));
-  const postings = groupBooks(books, getTasteKeys, (book) => book.index);
+  const steps = runBuildSteps(catalogBooks, neighborRows);
+  let step = steps.next();
+  while (!step.done) {
+    step = steps.next();
+  }
+  return step.value;
+}
+
+/** Builds the same index, and lets the event loop serve requests between the steps. */
+export async function buildCatalogIndexAsync(
+  catalogBooks: readonly IndexableBook[],
+  neighborRows: readonly NeighborRow[],
+): Promise<CatalogIndex> {
+  const steps = runBuildSteps(catalogBooks, neighborRows);
+  let step = steps.next();
+  while (!step.done) {
+    await setImmediate();
+    step = steps.next();
+  }
+  return step.value;
+}
+
+function* runBuildSteps(
+  catalogBooks: readonly IndexableBook[],
+  neighborRows: readonly NeighborRow[],
+): Steps<CatalogIndex> {
+  const books: IndexedBook[] = [];
+  const booksById = new Map<string, IndexedBook>();
+  const booksBySeries = new Map<string, IndexedBook[]>();
+  const postings = new Map<string, number[]>();
+  yield* visitInBatches(catalogBooks.toSorted(compareByPopularity), (catalogBook) => {
+    const book = createIndexedBook(catalogBook, books.length);
+    books.push(book);
+    booksById.set(book.id, book);
+    if (book.series_name !== null) {
+      addToGroup(booksBySeries, book.series_name, book);
+    }
+    for (const key of getTasteKeys(book)) {
+      addToGroup(postings, key, book.index);
+    }
+  });
+
   const cooccurrences = resolveCooccurrences(neighborRows, (id) => booksById.get(id)?.index);
   const subjectWeights = getSubjectWeights({ books, postings });
-  for (const book of books) {
+  const initialEligibility = {
+    fiction: new Uint8Array(books.length),
+    nonfiction: new Uint8Array(books.length),
+  };
+  yield* visitInBatches(books, (book) => {
     book.cooccurrence = cooccurrences.get(book.id);
     book.saliences = computeSaliences(book, subjectWeights);
-  }
+    initialEligibility[book.is_fiction ? 'fiction' : 'nonfiction'][book.index] = Number(
+      isInOrder(book, []),
+    );
+  });
 
   return {
     books,
     postings,
     booksById,
-    booksBySeries: groupBooks(
-      books,
-      ({ series_name }) => (series_name === null ? [] : [series_name]),
-      (book) => book,
-    ),
+    booksBySeries,
     booksWithCovariances: books.filter((book) => book.cooccurrence?.covariances.length),
     columns: buildBookColumns(books),
-    initialEligibility: {
-      fiction: new Uint8Array(books.map((book) => Number(book.is_fiction && isInOrder(book, [])))),
-      nonfiction: new Uint8Array(
-        books.map((book) => Number(!book.is_fiction && isInOrder(book, []))),
-      ),
-    },
+    initialEligibility,
     subjectNorms: computeSubjectNorms({ books, postings }),
   };
+}
+
+function* visitInBatches<Item>(items: readonly Item[], visit: (item: Item) => void): Steps<void> {
+  for (let start = 0; start < items.length; start += BATCH_SIZE) {
+    yield;
+    items.slice(start, start + BATCH_SIZE).forEach(visit);
+  }
 }
 
 function compareByPopularity(left: IndexableBook, right: IndexableBook): number {
@@ -79,20 +129,13 @@ function createIndexedBook(book: IndexableBook, index: number): IndexedBook {
   };
 }
 
-function groupBooks<Value>(
-  books: readonly IndexedBook[],
-  getKeys: (book: IndexedBook) => string[],
-  getValue: (book: IndexedBook) => Value,
-): Map<string, Value[]> {
-  const groups = new Map<string, Value[]>();
-  for (const book of books) {
-    for (const key of getKeys(book)) {
-      const group = groups.get(key) ?? [];
-      group.push(getValue(book));
-      groups.set(key, group);
-    }
+function addToGroup<Value>(groups: Map<string, Value[]>, key: string, value: Value): void {
+  const group = groups.get(key);
+  if (group) {
+    group.push(value);
+  } else {
+    groups.set(key, [value]);
   }
-  return groups;
 }
 
 function listSubjectKeys({ postings }: Postings): string[] {

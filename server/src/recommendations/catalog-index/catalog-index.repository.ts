@@ -3,6 +3,7 @@ import { and, gt, isNull, sql } from 'drizzle-orm';
 
 import { SERVER_CONFIG, type ServerConfig } from '../../config/server-config.js';
 import { Database, type DatabaseClient } from '../../database/database.js';
+import { prepareQuery } from '../../database/prepare-query.js';
 import { readBatches } from '../../database/read-batches.js';
 import { bookNeighbors, type NeighborRow } from '../../database/tables/book-neighbors.js';
 import { books } from '../../database/tables/books.js';
@@ -29,6 +30,8 @@ const CATALOG_COLUMNS = {
   is_box_set: books.is_box_set,
 };
 
+const getVersionQuery = prepareQuery((client) => client.select().from(catalogVersion));
+
 @Injectable()
 export class CatalogIndexRepository {
   constructor(
@@ -37,7 +40,7 @@ export class CatalogIndexRepository {
   ) {}
 
   async getVersion(): Promise<number | undefined> {
-    const [row] = await this.database.client.select().from(catalogVersion);
+    const [row] = await getVersionQuery(this.database.client).execute();
     return row?.version;
   }
 

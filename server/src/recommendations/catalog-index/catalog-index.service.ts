@@ -7,7 +7,7 @@ import {
   type OnModuleDestroy,
 } from '@nestjs/common';
 
-import { buildCatalogIndex } from './build-catalog-index.js';
+import { buildCatalogIndexAsync } from './build-catalog-index.js';
 import type { CatalogIndex } from './catalog-index.js';
 import { CatalogIndexRepository } from './catalog-index.repository.js';
 
@@ -52,7 +52,7 @@ export class CatalogIndexService implements OnApplicationBootstrap, OnModuleDest
     // Loads run one at a time, so that an older snapshot never replaces a newer one.
     const load = this.loadQueue.then(async () => {
       const { books, neighborRows } = await this.catalog.readSnapshot();
-      this.index = buildCatalogIndex(books, neighborRows);
+      this.index = await buildCatalogIndexAsync(books, neighborRows);
       return this.index;
     });
     this.loadQueue = load.catch(() => {

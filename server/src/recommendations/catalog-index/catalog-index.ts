@@ -55,7 +55,9 @@ export function sumKeyWeights(
 ): Float64Array {
   const sums = new Float64Array(catalog.books.length);
   for (const [key, weight] of weights) {
-    for (const bookIndex of catalog.postings.get(key) ?? []) {
+    const bookIndexes = catalog.postings.get(key) ?? [];
+    for (let position = 0; position < bookIndexes.length; position++) {
+      const bookIndex = bookIndexes[position] ?? 0;
       sums[bookIndex] = (sums[bookIndex] ?? 0) + weight;
     }
   }
@@ -67,8 +69,10 @@ export function getSpecificity(catalog: Postings, key: string): number {
   return Math.log1p(catalog.books.length / (catalog.postings.get(key)?.length ?? 1));
 }
 
-export function getBooks(catalog: CatalogIndex, bookIndexes: readonly number[]): IndexedBook[] {
-  return bookIndexes.flatMap((index) => catalog.books[index] ?? []);
+export function getBooks(catalog: CatalogIndex, bookIndexes: Iterable<number>): IndexedBook[] {
+  return Array.from(bookIndexes, (index) => catalog.books[index]).filter(
+    (book) => book !== undefined,
+  );
 }
 
 /** Returns the catalog books among `bookIds`. */

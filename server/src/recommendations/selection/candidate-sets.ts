@@ -13,7 +13,7 @@ const MAX_WIDELY_READ_COUNT = 200;
  * candidate that it favors spoils the set. Among the likeliest books, the set therefore takes those
  * of least regret: the likelihood lost if the rule picks the book, times the chance that it does.
  */
-export function selectCandidates(rule: SlotRule, likelihoods: Float64Array): number[] {
+export function selectCandidates(rule: SlotRule, likelihoods: Float64Array): Int32Array {
   const shortlist = listHighest(
     rule.qualifiedIndexes,
     SHORTLIST_SIZE,
@@ -25,17 +25,16 @@ export function selectCandidates(rule: SlotRule, likelihoods: Float64Array): num
   }));
 
   const bestLikelihood = shortlist[0]?.likelihood ?? 0;
-  return listHighest(shortlist, CANDIDATE_COUNT, ({ likelihood, ruleScore }) => {
+  const candidates = listHighest(shortlist, CANDIDATE_COUNT, ({ likelihood, ruleScore }) => {
     const outrankedCount = shortlist.filter((other) => other.ruleScore < ruleScore).length;
     const pickChance = BASE_PICK_CHANCE + (outrankedCount / shortlist.length) ** 2;
     return (likelihood - bestLikelihood) * pickChance;
-  })
-    .map(({ index }) => index)
-    .sort((left, right) => left - right);
+  });
+  return Int32Array.from(candidates, ({ index }) => index).sort();
 }
 
 /** Returns the most rated of the ascending `bookIndexes`: the source of Popular's candidates. */
-export function listWidelyRead(bookIndexes: readonly number[]): number[] {
+export function listWidelyRead(bookIndexes: Int32Array): Int32Array {
   const count = Math.min(bookIndexes.length * WIDELY_READ_SHARE, MAX_WIDELY_READ_COUNT);
-  return bookIndexes.slice(0, Math.max(count, CANDIDATE_COUNT));
+  return bookIndexes.subarray(0, Math.max(count, CANDIDATE_COUNT));
 }

@@ -11,7 +11,7 @@ export function listEligibleIndexes(
   category: Category,
   excludedBooks: readonly IndexedBook[],
   readBooks: readonly IndexedBook[],
-): number[] {
+): Int32Array {
   const isEligible = catalog.initialEligibility[category].slice();
   for (const [seriesName, readVolumes] of groupReadVolumes(readBooks)) {
     for (const book of catalog.booksBySeries.get(seriesName) ?? []) {
@@ -23,13 +23,14 @@ export function listEligibleIndexes(
     isEligible[book.index] = 0;
   }
 
-  const indexes: number[] = [];
+  const indexes = new Int32Array(isEligible.length);
+  let count = 0;
   for (let index = 0; index < isEligible.length; index++) {
     if (isEligible[index]) {
-      indexes.push(index);
+      indexes[count++] = index;
     }
   }
-  return indexes;
+  return indexes.subarray(0, count);
 }
 
 function groupReadVolumes(readBooks: readonly IndexedBook[]): Map<string, number[]> {

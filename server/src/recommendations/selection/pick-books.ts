@@ -9,6 +9,7 @@ import {
 import type { Slot } from '../slot.js';
 import { listWidelyRead, selectCandidates } from './candidate-sets.js';
 import { listEligibleIndexes } from './eligibility.js';
+import { filterIndexes } from './filter-indexes.js';
 import { estimateLikelihoods } from './likelihood.js';
 import type { Reader } from './reader.js';
 import { explainPick, type Reason } from './reasons.js';
@@ -40,22 +41,22 @@ export function pickBooks(request: PickRequest): SlotPick[] {
   const weights = selectWeights(vectors, category);
   const tasteScores = sumKeyWeights(catalog, Object.entries(weights));
   const excludedBooks = [...reader.recordedBooks, ...request.shownBooks];
-  const likelihoods = reader.signals.some(({ book }) => book.cooccurrence)
-    ? estimateLikelihoods(catalog, reader.signals, weights)
+  const eligibleIndexes = listEligibleIndexes(catalog, category, excludedBooks, reader.readBooks);
+  const likelihoods = reader.recentSignals.some(({ book }) => book.cooccurrence)
+    ? estimateLikelihoods(catalog, reader.recentSignals, weights)
     : undefined;
   const reasonContext = {
-    signals: reader.signals,
+    signals: reader.recentSignals,
     weights,
     areWeightsFiction: weights === vectors.fiction,
   };
 
   function pickBook(slot: Slot, omittedBooks: readonly IndexedBook[]): IndexedBook | undefined {
-    let candidates = listEligibleIndexes(
-      catalog,
-      category,
-      [...excludedBooks, ...omittedBooks],
-      reader.readBooks,
-    );
+    const isOmitted = new Uint8Array(catalog.books.length);
+    for (const book of omittedBooks) {
+      isOmitted[book.index] = 1;
+    }
+    let candidates = filterIndexes(eligibleIndexes, (index) => !isOmitted[index]);
     if (likelihoods) {
       const pool = slot === 'popular' ? listWidelyRead(candidates) : candidates;
       candidates = selectCandidates(getSlotRule(slot, pool, catalog, tasteScores), likelihoods);

@@ -1,6 +1,6 @@
 /** Returns the item with the highest score. The earlier item wins a tie. */
 export function findHighest<Item>(
-  items: readonly Item[],
+  items: ArrayLike<Item>,
   getScore: (item: Item) => number,
 ): Item | undefined {
   return listHighest(items, 1, getScore)[0];
@@ -8,7 +8,7 @@ export function findHighest<Item>(
 
 /** Returns the `count` items with the highest scores, best first, without sorting all of them. */
 export function listHighest<Item>(
-  items: readonly Item[],
+  items: ArrayLike<Item>,
   count: number,
   getScore: (item: Item) => number,
 ): Item[] {

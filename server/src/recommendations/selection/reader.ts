@@ -8,6 +8,8 @@ import type { Evidence } from './likelihood.js';
 const STRENGTHS_BY_KIND = { loved: 1.2, read: 0.8, saved: 0.4, dismissed: -0.5 };
 const STRENGTHS_BY_RATING = [-0.3, -0.1, 0.45, 0.95, 1.2];
 
+const RECENT_SIGNALS_PER_GROUP = 100;
+
 export type RecordKind = HistoryKind | Exclude<ListName, 'history'>;
 
 /** A reader's records that differ only in their book. */
@@ -15,6 +17,7 @@ export interface RecordGroup {
   kind: RecordKind;
   rating: number | null;
   is_after_reset: boolean;
+  /** Newest first. */
   book_ids: string[];
 }
 
@@ -31,25 +34,32 @@ export interface Reader {
   recordedBooks: IndexedBook[];
   readBooks: IndexedBook[];
   signals: Signal[];
+  /** The newest signals of each kind and rating. They bound the cost of a long history. */
+  recentSignals: Signal[];
 }
 
 export function buildReader(catalog: CatalogIndex, groups: readonly RecordGroup[]): Reader {
-  const reader: Reader = { historyEntryCount: 0, recordedBooks: [], readBooks: [], signals: [] };
+  const reader: Reader = {
+    historyEntryCount: 0,
+    recordedBooks: [],
+    readBooks: [],
+    signals: [],
+    recentSignals: [],
+  };
   for (const group of groups) {
     const { kind, rating } = group;
     const strength = STRENGTHS_BY_RATING[(rating ?? 0) - 1] ?? STRENGTHS_BY_KIND[kind];
     const weight = getGroupWeight(group);
+    const books = findBooks(catalog, group.book_ids);
+    reader.recordedBooks = reader.recordedBooks.concat(books);
     if (isHistoryKind(kind)) {
       reader.historyEntryCount += group.book_ids.length;
+      reader.readBooks = reader.readBooks.concat(books);
     }
-    for (const book of findBooks(catalog, group.book_ids)) {
-      reader.recordedBooks.push(book);
-      if (isHistoryKind(kind)) {
-        reader.readBooks.push(book);
-      }
-      if (group.is_after_reset) {
-        reader.signals.push({ book, kind, weight, strength });
-      }
+    if (group.is_after_reset) {
+      const signals = books.map((book) => ({ book, kind, weight, strength }));
+      reader.signals = reader.signals.concat(signals);
+      reader.recentSignals.push(...signals.slice(0, RECENT_SIGNALS_PER_GROUP));
     }
   }
   return reader;

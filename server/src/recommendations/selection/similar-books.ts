@@ -8,6 +8,7 @@ import {
 } from '../catalog-index/catalog-index.js';
 import { getContentSimilarity, hasSharedAuthor } from './content-similarity.js';
 import { listEligibleIndexes } from './eligibility.js';
+import { filterIndexes } from './filter-indexes.js';
 import { listHighest } from './ranking.js';
 
 const SIMILAR_BOOK_COUNT = 10;
@@ -30,15 +31,15 @@ export function selectSimilarBooks(catalog: CatalogIndex, book: IndexedBook): In
   const affinities = getNeighborAffinities(catalog, book);
   const eligibleIndexes = listEligibleIndexes(catalog, category, [book], [book]);
   const shortlist = new Set([
-    ...eligibleIndexes.filter((index) => affinities.has(index)),
+    ...filterIndexes(eligibleIndexes, (index) => affinities.has(index)),
     ...listHighest(
-      eligibleIndexes.filter((index) => overlaps[index]),
+      filterIndexes(eligibleIndexes, (index) => overlaps[index] !== 0),
       SHORTLIST_SIZE,
       (index) => overlaps[index] ?? 0,
     ),
   ]);
   const ranking = listHighest(
-    getBooks(catalog, [...shortlist]),
+    getBooks(catalog, shortlist),
     SHORTLIST_SIZE,
     (other) =>
       scoreByContent(book, other) + COOCCURRENCE_FACTOR * (affinities.get(other.index) ?? 0),

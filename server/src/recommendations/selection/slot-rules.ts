@@ -1,18 +1,19 @@
 import type { CatalogIndex, IndexedBook } from '../catalog-index/catalog-index.js';
 import type { Slot } from '../slot.js';
+import { filterIndexes } from './filter-indexes.js';
 import { findHighest } from './ranking.js';
 
 const MIN_CRITICALLY_LOVED_RATINGS = 50;
 
 /** What the rule of a slot makes of a list of books: it picks the highest score that qualifies. */
 export interface SlotRule {
-  qualifiedIndexes: readonly number[];
+  qualifiedIndexes: Int32Array;
   scores: Float64Array;
 }
 
 export function getSlotRule(
   slot: Slot,
-  bookIndexes: readonly number[],
+  bookIndexes: Int32Array,
   catalog: CatalogIndex,
   tasteScores: Float64Array,
 ): SlotRule {
@@ -21,15 +22,15 @@ export function getSlotRule(
     return { qualifiedIndexes: bookIndexes, scores: tasteScores };
   }
   if (slot === 'popular') {
-    const matches = bookIndexes.filter((index) => (tasteScores[index] ?? 0) > 0);
+    const matches = filterIndexes(bookIndexes, (index) => (tasteScores[index] ?? 0) > 0);
     return { qualifiedIndexes: matches.length > 0 ? matches : bookIndexes, scores: ratingProducts };
   }
-  const winners = bookIndexes.filter((index) => accoladeCounts[index]);
+  const winners = filterIndexes(bookIndexes, (index) => accoladeCounts[index] !== 0);
   if (winners.length > 0) {
     return { qualifiedIndexes: winners, scores: tasteScores };
   }
   return {
-    qualifiedIndexes: bookIndexes.filter((index) => hasEnoughRatings(catalog.books[index])),
+    qualifiedIndexes: filterIndexes(bookIndexes, (index) => hasEnoughRatings(catalog.books[index])),
     scores: averageRatings,
   };
 }
