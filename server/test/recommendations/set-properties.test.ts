@@ -21,7 +21,10 @@ const bookArbitrary = fc.record({
 const scenarioArbitrary = fc.record({
   books: fc.uniqueArray(bookArbitrary, { selector: (book) => book.id, maxLength: 30, size: 'max' }),
   audiences: fc.array<Audience>(fc.tuple(fc.nat(30), fc.array(idArbitrary)), { maxLength: 4 }),
-  records: fc.dictionary(idArbitrary, fc.constantFrom('loved', 'read', 'saved', 'dismissed', 1, 5)),
+  records: fc.dictionary(
+    idArbitrary,
+    fc.constantFrom(...(['loved', 'read', 'saved', 'dismissed', 1, 5] as const)),
+  ),
   shownIds: fc.array(idArbitrary),
   category: fc.constantFrom(...CATEGORIES),
 });
