@@ -16,7 +16,7 @@ const COVER_WIDTH = 56;
 const REMOVE_ACTIONS = [{ name: 'remove', label: 'Remove' }];
 
 interface BookRowProps {
-  book: CoverBook;
+  book: CoverBook & { id: string };
   onPress: () => void;
   /** Shown in capitals below the author, such as "Loved · 8 Jan". */
   metadata?: string;

@@ -12,8 +12,10 @@ import {
 import { createStyles } from '@/theme/createStyles';
 import { useTheme } from '@/theme/ThemeProvider';
 import { opacities, radii, sizes, spacing } from '@/theme/tokens';
+import { fontScaleLimits } from '@/theme/typography';
 
 import { Text, type TextColor } from './Text';
+import { useHasLargeText } from './useHasLargeText';
 
 type ButtonVariant = 'primary' | 'secondary' | 'selected' | 'ghost' | 'danger';
 
@@ -25,7 +27,7 @@ const LABEL_COLORS: Record<ButtonVariant, TextColor> = {
   danger: 'onAccent',
 };
 
-export const BUTTON_HEIGHTS = { compact: 34, small: 40, medium: 48, large: 52 } as const;
+export const BUTTON_HEIGHTS = { compact: 32, small: 40, medium: 48, large: 52 } as const;
 
 interface ButtonProps {
   label: string;
@@ -39,6 +41,7 @@ interface ButtonProps {
   isDisabled?: boolean;
   isLoading?: boolean;
   accessibilityLabel?: string;
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -52,11 +55,13 @@ export function Button({
   isDisabled = false,
   isLoading = false,
   accessibilityLabel,
+  maxFontSizeMultiplier = fontScaleLimits.default,
   style,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
   const color = LABEL_COLORS[variant];
+  const detailSeparator = useHasLargeText() ? '\n' : ' · ';
   const isSmall = BUTTON_HEIGHTS[size] < sizes.touchTarget;
 
   return (
@@ -82,10 +87,15 @@ export function Button({
           variant={isSmall ? 'smallMedium' : 'button'}
           color={color}
           align="center"
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
           style={styles.label}
         >
           {label}
-          {detail && <Text variant="metadata" color={color}>{` · ${detail}`}</Text>}
+          {detail && (
+            <Text variant="metadata" color={color}>
+              {detailSeparator + detail}
+            </Text>
+          )}
         </Text>
       </View>
       {isLoading && (
@@ -103,7 +113,11 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.transparent,
     borderRadius: radii.button,
   },
-  compact: { minHeight: BUTTON_HEIGHTS.compact, paddingHorizontal: 9, borderRadius: radii.field },
+  compact: {
+    minHeight: BUTTON_HEIGHTS.compact,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.field,
+  },
   small: { minHeight: BUTTON_HEIGHTS.small, paddingHorizontal: 10, borderRadius: radii.field },
   medium: { minHeight: BUTTON_HEIGHTS.medium, paddingHorizontal: spacing.lg },
   large: { minHeight: BUTTON_HEIGHTS.large, paddingHorizontal: spacing.xl },

@@ -42,7 +42,7 @@ export function TextField({
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
 
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, Boolean(error ?? hint) && styles.withMessage]}>
       {!isLabelHidden && (
         <Text variant="smallMedium" color="textSecondary">
           {label}
@@ -98,6 +98,7 @@ export function TextField({
 
 const useStyles = createStyles(({ colors }) => ({
   container: { gap: spacing.sm },
+  withMessage: { paddingBottom: spacing.sm },
   field: {
     flexDirection: 'row',
     alignItems: 'center',

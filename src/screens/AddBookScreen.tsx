@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import { AddBookForm } from '@/features/addBook/AddBookForm';
 import type { RootScreenProps } from '@/navigation/types';
-import { useCloseSheet } from '@/navigation/useCloseSheet';
+import { useCloseRoute } from '@/navigation/useCloseRoute';
 
 export function AddBookScreen({ route }: RootScreenProps<'AddBook'>): ReactElement {
-  const closeSheet = useCloseSheet();
+  const closeSheet = useCloseRoute();
   return <AddBookForm {...route.params} onClose={closeSheet} />;
 }

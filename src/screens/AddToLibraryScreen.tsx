@@ -7,10 +7,10 @@ import { SettingsGroup } from '@/components/settings/SettingsGroup';
 import { SettingsRow } from '@/components/settings/SettingsRow';
 import { SheetContent } from '@/components/SheetContent';
 import type { RootScreenProps } from '@/navigation/types';
-import { useCloseSheet } from '@/navigation/useCloseSheet';
+import { useCloseRoute } from '@/navigation/useCloseRoute';
 
 export function AddToLibraryScreen({ navigation }: RootScreenProps<'AddToLibrary'>): ReactElement {
-  const closeSheet = useCloseSheet();
+  const closeSheet = useCloseRoute();
   return (
     <SheetContent title="Add books" onClose={closeSheet}>
       <SettingsGroup>

@@ -16,6 +16,7 @@ import { BurstProgress } from '@/features/burst/BurstProgress';
 import { useBurst } from '@/features/burst/useBurst';
 import type { RootScreenProps } from '@/navigation/types';
 import { spacing } from '@/theme/tokens';
+import { fontScaleLimits } from '@/theme/typography';
 
 export function BurstScreen({ navigation, route }: RootScreenProps<'Burst'>): ReactElement {
   const profile = useProfile();
@@ -46,6 +47,7 @@ export function BurstScreen({ navigation, route }: RootScreenProps<'Burst'>): Re
             variant={canFinish ? 'primary' : 'secondary'}
             label={canFinish ? 'Finish' : 'Close'}
             onPress={canFinish ? finishBurst : navigation.goBack}
+            maxFontSizeMultiplier={fontScaleLimits.compact}
             style={styles.exit}
           />
         }

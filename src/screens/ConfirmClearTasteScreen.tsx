@@ -7,12 +7,12 @@ import { useClearTaste } from '@/api/hooks/useTaste';
 import { ConfirmationContent } from '@/components/ConfirmationContent';
 import { InlineAlert } from '@/components/InlineAlert';
 import type { RootScreenProps } from '@/navigation/types';
-import { useCloseSheet } from '@/navigation/useCloseSheet';
+import { useCloseRoute } from '@/navigation/useCloseRoute';
 
 export function ConfirmClearTasteScreen({
   navigation,
 }: RootScreenProps<'ConfirmClearTaste'>): ReactElement {
-  const closeSheet = useCloseSheet();
+  const closeSheet = useCloseRoute();
   const clearTaste = useClearTaste();
 
   if (clearTaste.isSuccess) {

@@ -9,10 +9,10 @@ import { ConfirmationContent } from '@/components/ConfirmationContent';
 import { InlineAlert } from '@/components/InlineAlert';
 import { openLink } from '@/components/openLink';
 import { STORE } from '@/features/premium/storeLinks';
-import { useCloseSheet } from '@/navigation/useCloseSheet';
+import { useCloseRoute } from '@/navigation/useCloseRoute';
 
 export function ConfirmDeleteAccountScreen(): ReactElement {
-  const closeSheet = useCloseSheet();
+  const closeSheet = useCloseRoute();
   const profile = useProfile();
   const deleteAccount = useDeleteAccount();
 

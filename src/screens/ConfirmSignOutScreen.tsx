@@ -4,10 +4,10 @@ import type { ReactElement } from 'react';
 import { signOut } from '@/auth/signIn';
 import { ConfirmationContent } from '@/components/ConfirmationContent';
 import { UnsentWritesWarning } from '@/features/auth/UnsentWritesWarning';
-import { useCloseSheet } from '@/navigation/useCloseSheet';
+import { useCloseRoute } from '@/navigation/useCloseRoute';
 
 export function ConfirmSignOutScreen(): ReactElement {
-  const closeSheet = useCloseSheet();
+  const closeSheet = useCloseRoute();
   return (
     <ConfirmationContent
       icon={LogOut}

@@ -8,7 +8,7 @@ import { hasRecentLinkVerification } from '@/features/auth/hasRecentLinkVerifica
 import { PasswordForm } from '@/features/auth/PasswordForm';
 import { PasswordLinkStep } from '@/features/auth/PasswordLinkStep';
 import type { RootScreenProps } from '@/navigation/types';
-import { useCloseSheet } from '@/navigation/useCloseSheet';
+import { useCloseRoute } from '@/navigation/useCloseRoute';
 
 export function PasswordScreen({ route }: RootScreenProps<'Password'>): ReactElement | null {
   // Saving changes the profile while this screen is still closing.
@@ -16,7 +16,7 @@ export function PasswordScreen({ route }: RootScreenProps<'Password'>): ReactEle
   const [isLinkVerified] = useState(hasRecentLinkVerification);
   const [needsLink, setNeedsLink] = useState(!isLinkVerified && !profile?.has_password);
   const isOffer = route.params?.isOffer ?? false;
-  const close = useCloseSheet();
+  const close = useCloseRoute();
 
   function handleSaved(): void {
     close();

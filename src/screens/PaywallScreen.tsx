@@ -2,8 +2,8 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Backdrop } from '@/components/Backdrop';
 import { Button } from '@/components/Button';
-import { Gradient } from '@/components/Gradient';
 import { IconButton } from '@/components/IconButton';
 import { NavigationBar } from '@/components/NavigationBar';
 import { Screen } from '@/components/Screen';
@@ -19,6 +19,7 @@ import { usePremiumProduct } from '@/features/premium/usePremium';
 import type { RootScreenProps } from '@/navigation/types';
 import { useTheme } from '@/theme/ThemeProvider';
 import { spacing } from '@/theme/tokens';
+import { fontScaleLimits } from '@/theme/typography';
 
 export function PaywallScreen({ navigation }: RootScreenProps<'Paywall'>): ReactElement {
   const { colors } = useTheme();
@@ -31,9 +32,7 @@ export function PaywallScreen({ navigation }: RootScreenProps<'Paywall'>): React
 
   return (
     <Screen>
-      <View style={styles.backdrop}>
-        <Gradient color={colors.accent} opacity={0.4} />
-      </View>
+      <Backdrop color={colors.accent} opacity={0.4} isVisible={!isCollapsed} />
       <NavigationBar
         title="Premium"
         trailing={
@@ -41,6 +40,7 @@ export function PaywallScreen({ navigation }: RootScreenProps<'Paywall'>): React
             size="small"
             variant="secondary"
             label="Restore"
+            maxFontSizeMultiplier={fontScaleLimits.compact}
             isDisabled={paywall.isBuying}
             isLoading={paywall.isRestoring}
             onPress={paywall.restore}
@@ -63,7 +63,6 @@ export function PaywallScreen({ navigation }: RootScreenProps<'Paywall'>): React
 }
 
 const styles = StyleSheet.create({
-  backdrop: { position: 'absolute', top: 0, right: 0, left: 0, height: '55%' },
   fullWidth: { marginHorizontal: -spacing.screen },
   content: { justifyContent: 'center', gap: spacing.xl, paddingBottom: spacing.sm },
 });

@@ -66,7 +66,7 @@ const LIGHT_COLORS: Colors = {
   star: '#B87700',
   chartPrimary: '#8852E0',
   chartSecondary: '#0B93B8',
-  shadow: '#1212162E',
+  shadow: '#12121640',
 };
 
 export const COLORS: Record<ColorScheme, Colors> = { dark: DARK_COLORS, light: LIGHT_COLORS };

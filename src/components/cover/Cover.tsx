@@ -6,7 +6,7 @@ import { createStyles } from '@/theme/createStyles';
 import { radii } from '@/theme/tokens';
 
 import { CoverArtwork } from './CoverArtwork';
-import { getCoverDesign, type CoverBook, type CoverDesign } from './coverDesign';
+import { getCoverDesign, getCoverSeed, type CoverBook } from './coverDesign';
 import { CoverImage } from './CoverImage';
 import { CoverText } from './CoverText';
 import { CANVAS_HEIGHT, CANVAS_WIDTH } from './patterns/shapes';
@@ -17,8 +17,6 @@ interface CoverProps {
   book: CoverBook;
   width: number;
   hasShadow?: boolean;
-  /** Replaces the design derived from `book`, for illustrations. */
-  design?: CoverDesign;
 }
 
 /** Hidden from screen readers: the enclosing row or card names the book. */
@@ -26,14 +24,14 @@ export const Cover = memo(function Cover({
   book,
   width,
   hasShadow = false,
-  design = getCoverDesign(book),
 }: CoverProps): ReactElement {
   const styles = useStyles();
+  const design = getCoverDesign(book);
   const size = { width, height: width * COVER_HEIGHT_RATIO };
   return (
     <View aria-hidden style={[styles.cover, size, hasShadow && styles.shadow]}>
       <View style={[styles.face, { backgroundColor: design.palette.background }]}>
-        <CoverArtwork design={design} seed={book.id} />
+        <CoverArtwork design={design} seed={getCoverSeed(book)} />
         <CoverText book={book} design={design} width={width} />
         {book.cover_url ? <CoverImage key={book.cover_url} url={book.cover_url} /> : null}
         <View style={[StyleSheet.absoluteFill, styles.edge]} />

@@ -2,30 +2,26 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Cover } from './Cover';
-import type { CoverBook, CoverDesign } from './coverDesign';
-import { createIllustrationCover } from './createIllustrationCover';
+import type { CoverBook } from './coverDesign';
+import { ILLUSTRATION_BOOKS as BOOKS } from './illustrationBooks';
 
 const COVER_WIDTH = 84;
 
 const POSITIONS = ['front', 'left', 'right'] as const;
 
-const ILLUSTRATION_COVERS: readonly { book: CoverBook; design?: CoverDesign }[] = [
-  createIllustrationCover('Moby Dick', 'Herman Melville', 'lagoon', 'waves'),
-  createIllustrationCover('Emma', 'Jane Austen', 'blush', 'quadrants'),
-  createIllustrationCover('Kim', 'Rudyard Kipling', 'mustard', 'sunburst'),
-];
+const DEFAULT_BOOKS = [BOOKS.mobyDick, BOOKS.hamnet, BOOKS.nightCircus];
 
 /** Shows the first three `books`, the first one in front, or an illustration if there are none. */
 export function FannedCovers({ books = [] }: { books?: readonly CoverBook[] }): ReactElement {
-  const covers = books.length > 0 ? books.map((book) => ({ book })) : ILLUSTRATION_COVERS;
+  const shownBooks = books.length > 0 ? books : DEFAULT_BOOKS;
   return (
-    <View style={[styles.fan, covers.length === 2 && styles.pair]}>
+    <View style={[styles.fan, shownBooks.length === 2 && styles.pair]}>
       {POSITIONS.map((position, index) => {
-        const cover = covers[index];
+        const book = shownBooks[index];
         return (
-          cover && (
+          book && (
             <View key={position} style={styles[position]}>
-              <Cover {...cover} width={COVER_WIDTH} hasShadow />
+              <Cover book={book} width={COVER_WIDTH} hasShadow />
             </View>
           )
         );

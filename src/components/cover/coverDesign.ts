@@ -3,10 +3,10 @@ import { COVER_PALETTES, type CoverPalette } from '@/theme/coverPalettes';
 import { getCoverOptions, SERIES_PATTERNS } from './coverOptions';
 import type { CoverPatternName } from './patterns/coverPatterns';
 import { createRandom } from './random';
+import { findKeywordPalette, findKeywordPattern } from './titleKeywords';
 
 /** The fields of the API's book that a cover needs. */
 export interface CoverBook {
-  id: string;
   title: string;
   authors: readonly string[];
   categories: readonly string[];
@@ -36,15 +36,22 @@ const CENTERED_PATTERNS: ReadonlySet<CoverPatternName> = new Set([
   'towers',
 ]);
 
+/** Omits the id, so that a draft or an illustration has the same cover as the stored book. */
+export function getCoverSeed({ title, authors }: CoverBook): string {
+  return `${title}:${authors[0] ?? ''}`;
+}
+
 export function getCoverPalette(book: CoverBook): CoverPalette {
   const { palettes } = getCoverOptions(book.categories);
-  return COVER_PALETTES[createRandom(`palette:${book.id}`).pickItem(palettes)];
+  const random = createRandom(`palette:${getCoverSeed(book)}`);
+  return COVER_PALETTES[findKeywordPalette(book.title) ?? random.pickItem(palettes)];
 }
 
 function getCoverPattern(book: CoverBook): CoverPatternName {
-  return book.series_name
-    ? createRandom(`series:${book.series_name}`).pickItem(SERIES_PATTERNS)
-    : createRandom(`pattern:${book.id}`).pickItem(getCoverOptions(book.categories).patterns);
+  const { series_name: seriesName } = book;
+  const patterns = seriesName ? SERIES_PATTERNS : getCoverOptions(book.categories).patterns;
+  const random = createRandom(`pattern:${seriesName || getCoverSeed(book)}`);
+  return findKeywordPattern(seriesName || book.title) ?? random.pickItem(patterns);
 }
 
 export function getCoverDesign(book: CoverBook): CoverDesign {

@@ -14,10 +14,9 @@ export const SERIES_PATTERNS: CoverOptions['patterns'] = [
   'arches',
   'sunburst',
   'chevrons',
-  'harlequin',
+  'pines',
   'quadrants',
   'triangles',
-  'scallops',
   'sunset',
   'mountains',
   'hills',
@@ -28,6 +27,10 @@ export const SERIES_PATTERNS: CoverOptions['patterns'] = [
   'doorway',
   'ridgelines',
   'stripes',
+  'stairs',
+  'petals',
+  'sprig',
+  'lancets',
 ];
 
 const DEFAULT_OPTIONS: CoverOptions = {
@@ -127,12 +130,12 @@ const SUBJECT_OPTIONS: readonly (CoverOptions & { subject: RegExp })[] = [
   {
     subject: /fantasy|magic school|dragon|fairy|myth/i,
     patterns: [
-      'towers', 'crescent', 'mountains', 'compass', 'scallops', 'pines', 'lancets', 'sunburst',
-      'arches', 'waves', 'harlequin',
+      'towers', 'crescent', 'mountains', 'compass', 'doorway', 'pines', 'lancets', 'sunburst',
+      'arches', 'waves', 'hills',
     ],
     palettes: [
       'forest', 'midnight', 'aubergine', 'oxblood', 'plum', 'lagoon', 'emerald', 'violet',
-      'parchment', 'espresso', 'lilac', 'sage', 'blush', 'mustard', 'cobalt',
+      'parchment', 'espresso', 'petrol', 'sage', 'blush', 'mustard', 'cobalt',
     ],
   },
   {
@@ -149,17 +152,17 @@ const SUBJECT_OPTIONS: readonly (CoverOptions & { subject: RegExp })[] = [
   {
     subject: /children|picture book|young adult|comic|humor|satire|graphic/i,
     patterns: [
-      'arches', 'sailboat', 'crescent', 'flower', 'quadrants', 'scallops', 'hills', 'stripes',
-      'sunburst', 'harlequin', 'triangles',
+      'arches', 'sailboat', 'crescent', 'flower', 'quadrants', 'petals', 'hills', 'stripes',
+      'sunburst', 'harlequin', 'triangles', 'overlap', 'dots',
     ],
     palettes: [
-      'mustard', 'sky', 'mint', 'apricot', 'rose', 'lilac', 'cobalt', 'vermilion', 'emerald',
+      'mustard', 'sky', 'mint', 'apricot', 'rose', 'midnight', 'cobalt', 'vermilion', 'emerald',
       'violet', 'blush', 'lagoon', 'ivory',
     ],
   },
   {
     subject: /the sea|adventure|exploration|travel|survival/i,
-    patterns: ['waves', 'sailboat', 'compass', 'mountains', 'sunset', 'hills', 'ridgelines'],
+    patterns: ['waves', 'mountains', 'compass', 'pines', 'sunset', 'hills', 'ridgelines'],
     palettes: [
       'lagoon', 'midnight', 'sky', 'cobalt', 'parchment', 'apricot', 'petrol', 'mint', 'slate',
       'ivory', 'emerald', 'mustard',
@@ -174,6 +177,14 @@ const SUBJECT_OPTIONS: readonly (CoverOptions & { subject: RegExp })[] = [
     ],
   },
   {
+    subject: /memoir|essays/i,
+    patterns: [
+      'sprig', 'doorway', 'hills', 'overlap', 'stripes', 'petals', 'sunset', 'ridgelines', 'stairs',
+      'waves', 'quadrants', 'flower', 'dots', 'sunburst',
+    ],
+    palettes: DEFAULT_OPTIONS.palettes,
+  },
+  {
     subject: /ancient|politics|world history|philosophy$/i,
     patterns: ['columns', 'compass', 'maze', 'arches', 'stairs', 'triangles', 'doorway'],
     palettes: [
@@ -184,7 +195,7 @@ const SUBJECT_OPTIONS: readonly (CoverOptions & { subject: RegExp })[] = [
   {
     subject: /histor|war |politic|biography/i,
     patterns: [
-      'sprig', 'waves', 'compass', 'chevrons', 'lancets', 'arches', 'triangles', 'harlequin',
+      'sprig', 'waves', 'compass', 'chevrons', 'lancets', 'arches', 'triangles', 'doorway',
       'sunset', 'stairs', 'hills',
     ],
     palettes: [

@@ -1,4 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
@@ -9,11 +10,12 @@ import { useTheme } from '@/theme/ThemeProvider';
 import { durations, radii, sizes, spacing } from '@/theme/tokens';
 
 import { Button } from '../Button';
+import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { hideToast, useToastStore, type Toast } from './toastStore';
 
-const TIMEOUT_MS = 4000;
-const EXTENDED_TIMEOUT_MS = 8000;
+const TIMEOUT_MS = 5000;
+const ERROR_TIMEOUT_MS = 8000;
 
 export function ToastHost(): ReactElement {
   const styles = useStyles();
@@ -34,9 +36,9 @@ function ToastCard({ toast }: { toast: Toast }): ReactElement {
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);
-    const timer = setTimeout(hideToast, action || isError ? EXTENDED_TIMEOUT_MS : TIMEOUT_MS);
+    const timer = setTimeout(hideToast, isError ? ERROR_TIMEOUT_MS : TIMEOUT_MS);
     return () => clearTimeout(timer);
-  }, [message, action, isError]);
+  }, [message, isError]);
 
   return (
     <Animated.View
@@ -45,7 +47,7 @@ function ToastCard({ toast }: { toast: Toast }): ReactElement {
       exiting={FadeOut.duration(durations.fast)}
       style={styles.toast}
     >
-      {isError && <CircleAlert size={sizes.icon} color={colors.errorText} />}
+      {isError && <CircleAlert size={sizes.icon} color={colors.errorText} style={styles.icon} />}
       <Text numberOfLines={4} style={styles.message}>
         {message}
       </Text>
@@ -57,8 +59,16 @@ function ToastCard({ toast }: { toast: Toast }): ReactElement {
             hideToast();
             action.onPress();
           }}
+          style={styles.action}
         />
       )}
+      <IconButton
+        variant="ghost"
+        icon={X}
+        color="textSecondary"
+        accessibilityLabel="Hide message"
+        onPress={hideToast}
+      />
     </Animated.View>
   );
 }
@@ -68,7 +78,6 @@ const useStyles = createStyles(({ colors }) => ({
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
     minHeight: 52,
     paddingLeft: spacing.lg,
     paddingRight: spacing.xxs,
@@ -78,5 +87,7 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.raised,
     boxShadow: `0 8px 24px ${colors.shadow}`,
   },
-  message: { flex: 1, paddingVertical: spacing.md, paddingRight: spacing.sm },
+  message: { flex: 1, paddingVertical: spacing.md, paddingRight: spacing.xs },
+  icon: { marginRight: spacing.sm },
+  action: { paddingHorizontal: spacing.sm },
 }));

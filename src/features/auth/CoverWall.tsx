@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Cover } from '@/components/cover/Cover';
-import { createIllustrationCover } from '@/components/cover/createIllustrationCover';
+import { ILLUSTRATION_BOOKS as BOOKS } from '@/components/cover/illustrationBooks';
 import { Gradient } from '@/components/Gradient';
 import { useTheme } from '@/theme/ThemeProvider';
 import { spacing } from '@/theme/tokens';
@@ -12,30 +12,10 @@ import { spacing } from '@/theme/tokens';
 const COVER_WIDTH_TO_FRAME_HEIGHT = 0.14;
 
 const COLUMNS = [
-  [
-    createIllustrationCover('Kindred', 'Octavia E. Butler', 'vermilion', 'doorway'),
-    createIllustrationCover('Rebecca', 'Daphne du Maurier', 'oxblood', 'arches'),
-    createIllustrationCover('Middlemarch', 'George Eliot', 'sage', 'sprig'),
-    createIllustrationCover('Emma', 'Jane Austen', 'rose', 'flower'),
-  ],
-  [
-    createIllustrationCover('Beloved', 'Toni Morrison', 'parchment', 'quadrants'),
-    createIllustrationCover('Piranesi', 'Susanna Clarke', 'lagoon', 'waves'),
-    createIllustrationCover('Dune', 'Frank Herbert', 'mustard', 'hills'),
-    createIllustrationCover('Orlando', 'Virginia Woolf', 'lilac', 'overlap'),
-  ],
-  [
-    createIllustrationCover('Station Eleven', 'Emily St. John Mandel', 'violet', 'orbits'),
-    createIllustrationCover('Circe', 'Madeline Miller', 'blush', 'sunset'),
-    createIllustrationCover('Pachinko', 'Min Jin Lee', 'midnight', 'mountains'),
-    createIllustrationCover('Kim', 'Rudyard Kipling', 'apricot', 'sunburst'),
-  ],
-  [
-    createIllustrationCover('Persuasion', 'Jane Austen', 'sky', 'sailboat'),
-    createIllustrationCover('Jane Eyre', 'Charlotte Brontë', 'forest', 'petals'),
-    createIllustrationCover('Dracula', 'Bram Stoker', 'plum', 'lancets'),
-    createIllustrationCover('Solaris', 'Stanislaw Lem', 'cobalt', 'planet'),
-  ],
+  [BOOKS.norwegianWood, BOOKS.rebecca, BOOKS.persuasion, BOOKS.emma],
+  [BOOKS.james, BOOKS.mobyDick, BOOKS.nightCircus, BOOKS.demonCopperhead],
+  [BOOKS.colorPurple, BOOKS.hamnet, BOOKS.dutchHouse, BOOKS.dune],
+  [BOOKS.madameBovary, BOOKS.circe, BOOKS.normalPeople, BOOKS.fifthSeason],
 ];
 
 /** Fills its parent, and fades into the background at the bottom. */
@@ -45,10 +25,10 @@ export const CoverWall = memo(function CoverWall(): ReactElement {
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.clip]}>
       <View style={styles.wall}>
-        {COLUMNS.map((covers, index) => (
+        {COLUMNS.map((books, index) => (
           <View key={index} style={[styles.column, index % 2 === 0 && styles.raisedColumn]}>
-            {covers.map((cover) => (
-              <Cover key={cover.book.id} {...cover} width={coverWidth} />
+            {books.map((book) => (
+              <Cover key={book.title} book={book} width={coverWidth} />
             ))}
           </View>
         ))}

@@ -1,32 +1,22 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
+import { Backdrop } from '@/components/Backdrop';
 import { getCoverPalette, type CoverBook } from '@/components/cover/coverDesign';
-import { Gradient } from '@/components/Gradient';
-import { useTimedValue } from '@/components/useTimedValue';
 import { useTheme } from '@/theme/ThemeProvider';
 
 import { getBackdropOpacity } from './getBackdropOpacity';
+
+// A stronger tint on the light background has the colour of a pale cover, and hides its edges.
+const MAX_TINT_OPACITIES = { dark: 1, light: 0.2 };
 
 interface BookBackdropProps {
   book: CoverBook;
   isVisible: boolean;
 }
 
-/** Sits behind the scroll view, so that overscrolling reveals no edge. */
 export function BookBackdrop({ book, isVisible }: BookBackdropProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, scheme } = useTheme();
   const tint = getCoverPalette(book).base;
-  const opacity = useTimedValue(isVisible ? 1 : 0);
-  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-  return (
-    <Animated.View style={[styles.backdrop, fadeStyle]}>
-      <Gradient color={tint} opacity={getBackdropOpacity(tint, colors)} />
-    </Animated.View>
-  );
+  const opacity = Math.min(getBackdropOpacity(tint, colors), MAX_TINT_OPACITIES[scheme]);
+  return <Backdrop color={tint} opacity={opacity} isVisible={isVisible} />;
 }
-
-const styles = StyleSheet.create({
-  backdrop: { position: 'absolute', top: 0, right: 0, left: 0, height: 480 },
-});

@@ -1,20 +1,14 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { BookSummary } from '@/api/generated/schema';
 import { Button } from '@/components/Button';
-import { showToast } from '@/components/toast/toastStore';
+import { openLink } from '@/components/openLink';
 import { useBookActions } from '@/features/records/useBookActions';
 import { useBookRecords } from '@/offline/useLibrary';
 import { spacing } from '@/theme/tokens';
-
-function openLink(url: string): void {
-  Linking.openURL(url).catch(() =>
-    showToast({ message: "Couldn't open the link. Try again.", tone: 'error' }),
-  );
-}
 
 export function SecondaryActions({ book }: { book: BookSummary }): ReactElement {
   const { history, dismissed } = useBookRecords(book.id);

@@ -9,7 +9,7 @@ export function ImportOffer({ size }: { size?: 'small' }): ReactElement {
     <Button
       variant="ghost"
       size={size}
-      label="Import your library"
+      label="Import your books"
       onPress={() => navigation.navigate('Import')}
     />
   );

@@ -32,7 +32,7 @@ export const RecordRow = memo(function RecordRow({
 });
 
 function formatMetadata({ book, record }: BookItem, hasYear: boolean): string {
-  const date = format(getRecordDate(record), hasYear ? 'd MMM yyyy' : 'd MMM');
+  const date = format(getRecordDate(record), hasYear ? 'MMM d, yyyy' : 'MMM d');
   if (!('kind' in record)) {
     return book.page_count ? `${date} · ${formatCount(book.page_count, 'page')}` : date;
   }

@@ -3,17 +3,11 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Cover, COVER_HEIGHT_RATIO } from '@/components/cover/Cover';
-import { createIllustrationCover } from '@/components/cover/createIllustrationCover';
+import { ILLUSTRATION_BOOKS as BOOKS } from '@/components/cover/illustrationBooks';
 import { Text } from '@/components/Text';
 import { spacing } from '@/theme/tokens';
 
-const COVERS = [
-  createIllustrationCover('Dune', 'Frank Herbert', 'mustard', 'hills'),
-  createIllustrationCover('Piranesi', 'Susanna Clarke', 'lagoon', 'waves'),
-  createIllustrationCover('Circe', 'Madeline Miller', 'blush', 'sunset'),
-  createIllustrationCover('Rebecca', 'Daphne du Maurier', 'oxblood', 'arches'),
-  createIllustrationCover('Beloved', 'Toni Morrison', 'parchment', 'quadrants'),
-];
+const ARC_BOOKS = [BOOKS.nightCircus, BOOKS.mobyDick, BOOKS.hamnet, BOOKS.rebecca, BOOKS.james];
 const CENTER_INDEX = 2;
 const COVER_WIDTH_TO_FRAME_HEIGHT = 0.125;
 
@@ -34,12 +28,12 @@ export function PremiumPitch(): ReactElement {
   return (
     <View style={styles.pitch}>
       <View style={[styles.arc, { height: coverWidth * (COVER_HEIGHT_RATIO + 0.45) }]}>
-        {COVERS.map((cover, index) => (
+        {ARC_BOOKS.map((book, index) => (
           <View
-            key={cover.book.id}
+            key={book.title}
             style={[styles.cover, getArcStyle(index - CENTER_INDEX, coverWidth)]}
           >
-            <Cover {...cover} width={coverWidth} hasShadow />
+            <Cover book={book} width={coverWidth} hasShadow />
           </View>
         ))}
       </View>

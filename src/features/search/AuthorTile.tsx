@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Cover } from '@/components/cover/Cover';
+import { getCoverPalette } from '@/components/cover/coverDesign';
 import { Gradient } from '@/components/Gradient';
 import { Text } from '@/components/Text';
 import { useHasLargeText } from '@/components/useHasLargeText';
@@ -17,7 +18,7 @@ interface AuthorTileProps extends AuthorSuggestion {
   onPress: () => void;
 }
 
-export function AuthorTile({ author, book, design, onPress }: AuthorTileProps): ReactElement {
+export function AuthorTile({ author, book, onPress }: AuthorTileProps): ReactElement {
   const styles = useStyles();
   const hasLargeText = useHasLargeText();
   return (
@@ -31,9 +32,9 @@ export function AuthorTile({ author, book, design, onPress }: AuthorTileProps): 
         pressed && styles.pressed,
       ]}
     >
-      <Gradient color={design.palette.base} opacity={TINT_OPACITY} direction="up" />
+      <Gradient color={getCoverPalette(book).base} opacity={TINT_OPACITY} direction="up" />
       <View style={styles.cover}>
-        <Cover book={book} design={design} width={COVER_WIDTH} hasShadow />
+        <Cover book={book} width={COVER_WIDTH} hasShadow />
       </View>
       <Text variant="heading" numberOfLines={2}>
         {author}

@@ -13,6 +13,7 @@ import { formatCount } from '@/lib/formatCount';
 import { useLibraryList } from '@/offline/useLibrary';
 import { useTheme } from '@/theme/ThemeProvider';
 import { spacing } from '@/theme/tokens';
+import { fontScaleLimits } from '@/theme/typography';
 
 const COVER_WIDTH = 56;
 
@@ -41,6 +42,7 @@ export function AccountCard({ profile }: { profile: Profile }): ReactElement {
           numberOfLines={hasLargeText ? 3 : 1}
           ellipsizeMode="middle"
           adjustsFontSizeToFit
+          maxFontSizeMultiplier={fontScaleLimits.compact}
           minimumFontScale={0.8}
         >
           {profile.email}

@@ -78,7 +78,8 @@ function ReadStatus({ isLoved }: { isLoved: boolean }): ReactElement {
 
 const useStyles = createStyles(({ colors }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  open: { minWidth: sizes.touchTarget, marginLeft: 'auto', paddingHorizontal: spacing.xs },
+  // The button's hit slop completes its touch target.
+  open: { marginLeft: 'auto', paddingHorizontal: 0 },
   status: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -10,6 +10,7 @@ import { durations } from '@/theme/tokens';
 import { PickContent } from './PickContent';
 import { SlotFrame } from './SlotFrame';
 import { SlotNotice, SlotSkeleton } from './SlotPlaceholder';
+import { useExtendedPending } from './useExtendedPending';
 
 const REPLACEMENT_ANIMATION = FadeInRight.duration(durations.normal);
 
@@ -17,14 +18,15 @@ const REPLACEMENT_ANIMATION = FadeInRight.duration(durations.normal);
 export const PickCard = memo(function PickCard({ item }: { item: SetItem }): ReactElement {
   const { slot, label, book } = item;
   const records = useBookRecords(book.id);
+  const isPending = useExtendedPending(records.dismissed !== null);
 
   return (
     <SlotFrame
       slot={slot}
-      accessibilityLabel={`${label}: ${records.dismissed ? 'waiting for a new pick' : book.title}`}
+      accessibilityLabel={`${label}: ${isPending ? 'waiting for a new pick' : book.title}`}
     >
       <LayoutAnimationConfig skipEntering>
-        {records.dismissed ? (
+        {isPending ? (
           <PendingSlot slot={slot} />
         ) : (
           <Animated.View key={book.id} entering={REPLACEMENT_ANIMATION}>

@@ -14,7 +14,7 @@ import { PickActions } from './PickActions';
 import { ReasonText } from './ReasonText';
 import { useCardLayout } from './useCardLayout';
 
-const MAX_SHORT_TITLE_LENGTH = 20;
+const MAX_SINGLE_LINE_TITLE_LENGTH = 24;
 
 interface PickContentProps {
   item: SetItem;
@@ -25,8 +25,7 @@ export function PickContent({ item, records }: PickContentProps): ReactElement {
   const navigation = useNavigation();
   const { coverWidth, isStacked, flexDirection, hasFluidHeight } = useCardLayout();
   const { book } = item;
-  const hasLongTitle = book.title.length > MAX_SHORT_TITLE_LENGTH;
-  const titleLineCount = hasLongTitle ? 2 : 1;
+  const hasLongTitle = book.title.length > MAX_SINGLE_LINE_TITLE_LENGTH;
 
   const openBook = (): void => navigation.navigate('BookDetail', { bookId: book.id });
   const actions = <PickActions book={book} records={records} onOpen={openBook} />;
@@ -46,12 +45,12 @@ export function PickContent({ item, records }: PickContentProps): ReactElement {
             <SlotBadge slot={item.slot} label={item.label} />
             {book.avg_rating !== null && <AverageRating rating={book.avg_rating} />}
           </View>
-          <View style={styles.text}>
+          <View style={[styles.text, hasLongTitle && !hasFluidHeight && styles.denseText]}>
             <Text
               role="heading"
               variant="heading"
-              numberOfLines={hasFluidHeight ? undefined : titleLineCount}
-              style={hasLongTitle && styles.longTitle}
+              numberOfLines={hasFluidHeight ? undefined : 2}
+              style={styles.title}
             >
               {book.title}
             </Text>
@@ -89,8 +88,9 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
+  text: { flexGrow: 1, gap: 3, paddingTop: 6 },
   // Two lines of title, the author and two lines of reason fit beside the cover.
-  text: { flexGrow: 1, justifyContent: 'center', gap: 1 },
-  longTitle: { fontSize: 15.5, lineHeight: 17 },
+  denseText: { gap: 0 },
+  title: { fontSize: 16, lineHeight: 18 },
   detail: { lineHeight: 16 },
 });

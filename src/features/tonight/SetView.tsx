@@ -14,6 +14,7 @@ import { EmptySlot } from './EmptySlot';
 import { PickCard } from './PickCard';
 import { SlotFrame } from './SlotFrame';
 import { SlotSkeleton } from './SlotPlaceholder';
+import { useExtendedPending } from './useExtendedPending';
 
 interface SetViewProps {
   set: RecommendationSet;
@@ -30,6 +31,7 @@ export function SetView({
   onNewSet,
 }: SetViewProps): ReactElement {
   const isOnline = useIsOnline();
+  const isBusy = useExtendedPending(isGenerating);
   return (
     <View style={styles.set}>
       {!isOnline && <OfflineBanner message="You're offline. This is your latest set." />}
@@ -46,7 +48,7 @@ export function SetView({
         label="New set"
         detail={remainingSetCount === null ? undefined : `${remainingSetCount} left today`}
         isDisabled={!isOnline}
-        isLoading={isGenerating}
+        isLoading={isBusy}
         onPress={onNewSet}
       />
     </View>

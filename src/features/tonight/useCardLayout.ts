@@ -29,8 +29,8 @@ export function useCardLayout(): CardLayout {
   const hasLargeText = useHasLargeText();
   const hasFluidHeight = useWindowDimensions().fontScale > MAX_FIXED_HEIGHT_FONT_SCALE;
   const isStacked = hasFluidHeight || width < MIN_INLINE_ACTIONS_WIDTH;
-  const inlineCoverWidth = width < MIN_LARGE_COVER_WIDTH ? 95 : 106;
-  const coverWidth = isStacked ? 76 : inlineCoverWidth;
+  const inlineCoverWidth = width < MIN_LARGE_COVER_WIDTH ? 96 : 106;
+  const coverWidth = isStacked ? 80 : inlineCoverWidth;
   const actionsHeight = isStacked ? spacing.sm + BUTTON_HEIGHTS.compact : 0;
   return {
     coverWidth,
