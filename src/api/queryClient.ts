@@ -1,4 +1,6 @@
-import { QueryClient, type QueryKey } from '@tanstack/react-query';
+import { QueryClient, type Query, type QueryKey } from '@tanstack/react-query';
+
+import type { Cleanup } from '@/lib/combineCleanups';
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -13,4 +15,11 @@ export const queryClient = new QueryClient({
 /** Marks the queries stale, and refetches those on screen without waiting for them. */
 export function invalidateQueries(...keys: QueryKey[]): void {
   keys.forEach((queryKey) => void queryClient.invalidateQueries({ queryKey }));
+}
+
+/** Calls `listener` when a query receives data, from a response or from `setQueryData`. */
+export function subscribeToQueryData(listener: (query: Query) => void): Cleanup {
+  return queryClient.getQueryCache().subscribe((event) => {
+    if (event.type === 'updated' && event.action.type === 'success') listener(event.query as Query);
+  });
 }

@@ -3,6 +3,7 @@ import type { Category } from './generated/schema';
 export const queryKeys = {
   profile: ['profile'],
   library: ['library'],
+  confirmedWrites: ['confirmedWrites'],
   taste: ['taste'],
   product: ['product'],
   activeSets: ['activeSet'],

@@ -1,12 +1,13 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { matchQuery, noop, type Query } from '@tanstack/react-query';
+import { matchQuery, type Query, type QueryKey } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSave,
   type PersistedClient,
+  type Persister,
 } from '@tanstack/react-query-persist-client';
 
-import { queryClient } from '@/api/queryClient';
+import { queryClient, subscribeToQueryData } from '@/api/queryClient';
 import { queryKeys } from '@/api/queryKeys';
 import { getSession, subscribeToSessionChange } from '@/auth/sessionStore';
 import { combineCleanups, type Cleanup } from '@/lib/combineCleanups';
@@ -14,26 +15,39 @@ import { combineCleanups, type Cleanup } from '@/lib/combineCleanups';
 import { chunkedStorage } from './chunkedStorage';
 
 /** Increment when the shape of a persisted query changes. */
-const CACHE_VERSION = 1;
+const CACHE_VERSION = 2;
 const MAX_BOOK_DETAIL_COUNT = 100;
-const PERSISTED_KEYS = [queryKeys.library, queryKeys.activeSets, queryKeys.taste, queryKeys.books];
 
 export const PERSIST_THROTTLE_MS = 250;
 
-PERSISTED_KEYS.forEach((queryKey) => queryClient.setQueryDefaults(queryKey, { gcTime: Infinity }));
+interface Partition {
+  persister: Persister;
+  isPersisted: (query: Query) => boolean;
+}
 
-const persister = createAsyncStoragePersister({
-  storage: chunkedStorage,
-  key: 'query-cache',
-  throttleTime: PERSIST_THROTTLE_MS,
-  serialize: serializeCache,
-});
+/** The Library can take megabytes, so a change to any other query must not serialize it. */
+const PARTITIONS = [
+  createPartition('library-cache', [queryKeys.library]),
+  createPartition('query-cache', [
+    queryKeys.confirmedWrites,
+    queryKeys.activeSets,
+    queryKeys.taste,
+    queryKeys.books,
+  ]),
+];
 
-function isPersisted(query: Query): boolean {
-  return (
-    query.state.data !== undefined &&
-    PERSISTED_KEYS.some((queryKey) => matchQuery({ queryKey }, query))
-  );
+function createPartition(storageKey: string, keys: QueryKey[]): Partition {
+  keys.forEach((queryKey) => queryClient.setQueryDefaults(queryKey, { gcTime: Infinity }));
+  return {
+    persister: createAsyncStoragePersister({
+      storage: chunkedStorage,
+      key: storageKey,
+      throttleTime: PERSIST_THROTTLE_MS,
+      serialize: serializeCache,
+    }),
+    isPersisted: (query) =>
+      query.state.data !== undefined && keys.some((queryKey) => matchQuery({ queryKey }, query)),
+  };
 }
 
 /** Keeps the latest book details only, and the data but not the error of a failed refresh. */
@@ -58,19 +72,25 @@ function getBuster(): string {
 
 /** Call once the session is restored. An unreadable cache is discarded. */
 export async function restoreCache(): Promise<void> {
-  const options = { queryClient, persister, buster: getBuster(), maxAge: Infinity };
-  await persistQueryClientRestore(options).catch(noop);
+  const options = { queryClient, buster: getBuster(), maxAge: Infinity };
+  await Promise.allSettled(
+    PARTITIONS.map(({ persister }) => persistQueryClientRestore({ ...options, persister })),
+  );
   // Another device may have changed anything since.
   await queryClient.invalidateQueries({ refetchType: 'none' });
 }
 
-function saveCache(): void {
+function saveQuery(query: Query): void {
+  const partition = PARTITIONS.find(({ isPersisted }) => isPersisted(query));
+  if (!partition) return;
+  const { persister, isPersisted } = partition;
   const dehydrateOptions = { shouldDehydrateQuery: isPersisted };
   void persistQueryClientSave({ queryClient, persister, buster: getBuster(), dehydrateOptions });
 }
 
-function clearCache(): void {
-  void persister.removeClient();
+/** Also drops the saves that are waiting for the throttle. */
+export function clearCache(): void {
+  PARTITIONS.forEach(({ persister }) => void persister.removeClient());
   queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
   void queryClient.resetQueries();
 }
@@ -78,10 +98,7 @@ function clearCache(): void {
 export function startCachePersistence(): Cleanup {
   return combineCleanups(
     subscribeToSessionChange(clearCache),
-    // The library's own subscription would serialize the whole Library on every search keystroke.
-    queryClient.getQueryCache().subscribe((event) => {
-      const hasNewData = event.type === 'updated' && event.action.type === 'success';
-      if (hasNewData && isPersisted(event.query as Query)) saveCache();
-    }),
+    // `persistQueryClientSubscribe` would save every partition on each search keystroke.
+    subscribeToQueryData(saveQuery),
   );
 }

@@ -69,19 +69,10 @@ export function applyWrite(records: BookRecords, write: LibraryWrite): BookRecor
 }
 
 /** Mutates `library`, so that a caller with many updates copies it once. */
-export function assignRecords(library: Library, book: BookSummary, records: BookRecords): Library {
+export function assignRecords(library: Library, book: BookSummary, records: BookRecords): void {
   if (LIST_NAMES.some((list) => records[list])) {
     library[book.id] = { ...records, book: library[book.id]?.book ?? book };
   } else {
     delete library[book.id];
   }
-  return library;
-}
-
-export function overlayWrites(serverLibrary: Library, writes: LibraryWrite[]): Library {
-  const library = { ...serverLibrary };
-  for (const write of writes) {
-    assignRecords(library, write.book, applyWrite(library[write.book.id] ?? NO_RECORDS, write));
-  }
-  return library;
 }

@@ -1,11 +1,10 @@
 import { queryOptions } from '@tanstack/react-query';
 
 import { request } from '@/api/client';
-import type { BookRecords, RecordItem } from '@/api/generated/schema';
+import type { BookRecords, BookSummary, RecordItem } from '@/api/generated/schema';
 import { invalidateQueries, queryClient } from '@/api/queryClient';
 import { queryKeys } from '@/api/queryKeys';
 import { isSignedIn } from '@/auth/sessionStore';
-import { createSerialRunner } from '@/lib/createSerialRunner';
 
 import {
   assignRecords,
@@ -18,21 +17,49 @@ import {
 
 const PAGE_SIZE = 500;
 
-/**
- * Downloads and writes take turns. Otherwise a download that began before a write could finish
- * after it, and erase a change that is no longer in the queue.
- */
-export const runWithLibraryLock = createSerialRunner();
+interface LibrarySnapshot {
+  library: Library;
+  /** The last write that was confirmed before the download began, which `library` includes. */
+  writeSequence: number;
+}
 
-/** The Library as the server last reported it, without queued writes. */
+/** A book's records in the response to a write. */
+interface ConfirmedWrite {
+  sequence: number;
+  book: BookSummary;
+  records: BookRecords;
+}
+
+/** The last download. Writes leave it unchanged, so they neither wait for it nor store it again. */
 export const libraryQuery = queryOptions({
   queryKey: queryKeys.library,
   enabled: isSignedIn,
-  queryFn: ({ signal }) => runWithLibraryLock(() => fetchLibrary(signal)),
+  queryFn: async ({ signal }): Promise<LibrarySnapshot> => {
+    const writeSequence = getLastWriteSequence();
+    return { library: await fetchLibrary(signal), writeSequence };
+  },
 });
 
-export function getServerLibrary(): Library | undefined {
+export function getSnapshot(): LibrarySnapshot | undefined {
   return queryClient.getQueryData(libraryQuery.queryKey);
+}
+
+/** The confirmed writes that the snapshot may lack, oldest first. */
+function getConfirmedWrites(): ConfirmedWrite[] {
+  const writes = queryClient.getQueryData<ConfirmedWrite[]>(queryKeys.confirmedWrites) ?? [];
+  const snapshotSequence = getSnapshot()?.writeSequence ?? 0;
+  return writes.filter(({ sequence }) => sequence > snapshotSequence);
+}
+
+function getLastWriteSequence(): number {
+  return getConfirmedWrites().at(-1)?.sequence ?? getSnapshot()?.writeSequence ?? 0;
+}
+
+/** Returns a new object: the Library as the server last reported it, without queued writes. */
+export function buildServerLibrary(): Library {
+  const library = { ...getSnapshot()?.library };
+  for (const { book, records } of getConfirmedWrites()) assignRecords(library, book, records);
+  return library;
 }
 
 async function fetchLibrary(signal: AbortSignal): Promise<Library> {
@@ -58,20 +85,14 @@ async function fetchList(list: ListName, signal: AbortSignal): Promise<RecordIte
   return items;
 }
 
-/** Sends `write` and caches the book's records from the response. The caller holds the lock. */
+/** Sends `write` and caches the book's records from the response. */
 export async function sendWrite(write: LibraryWrite): Promise<void> {
   const records = await requestWrite(write);
-  const state = queryClient.getQueryState(libraryQuery.queryKey);
-  if (!state?.data) {
-    invalidateQueries(queryKeys.library);
-    return;
-  }
-  // One book is fresh, not the whole Library, so the query keeps its age.
-  queryClient.setQueryData(
-    libraryQuery.queryKey,
-    assignRecords({ ...state.data }, write.book, records),
-    { updatedAt: state.isInvalidated ? 0 : state.dataUpdatedAt },
-  );
+  queryClient.setQueryData<ConfirmedWrite[]>(queryKeys.confirmedWrites, [
+    ...getConfirmedWrites(),
+    { sequence: getLastWriteSequence() + 1, book: write.book, records },
+  ]);
+  if (!getSnapshot()) invalidateQueries(queryKeys.library);
 }
 
 function requestWrite({ book, change, changed_at }: LibraryWrite): Promise<BookRecords> {

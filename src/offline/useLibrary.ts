@@ -1,11 +1,10 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { useShallow } from 'zustand/react/shallow';
 
 import type { BookRecords, BookSummary } from '@/api/generated/schema';
 
 import { useLibraryStore } from './libraryStore';
-import { NO_RECORDS, type Library, type ListName } from './libraryWrite';
+import { NO_RECORDS, type ListName } from './libraryWrite';
 import { libraryQuery } from './serverLibrary';
 
 export const MIN_HISTORY_COUNT = 5;
@@ -22,9 +21,7 @@ export function useBookRecords(bookId: string): BookRecords {
 
 /** Newest first. Unchanged `book` and `record` values keep their identity, for memoized rows. */
 export function useLibraryList<List extends ListName>(list: List): ListItem<List>[] {
-  const entries = useLibraryStore(
-    useShallow((state) => Object.values(state.library).filter((entry) => entry[list])),
-  );
+  const entries = useLibraryStore((state) => state.lists[list]);
   return useMemo(
     () =>
       entries
@@ -38,7 +35,7 @@ export function useLibraryList<List extends ListName>(list: List): ListItem<List
 }
 
 export function useLibraryCount(list: ListName): number {
-  return useLibraryStore((state) => countRecords(state.library, list));
+  return useLibraryStore((state) => state.lists[list].length);
 }
 
 export function useIsLibraryLoaded(): boolean {
@@ -47,23 +44,19 @@ export function useIsLibraryLoaded(): boolean {
 
 /** Counts a book once, even when it is both saved and read. */
 export function useLibraryBookCount(): number {
-  return useLibraryStore((state) => Object.keys(state.library).length);
+  return useLibraryStore((state) => state.bookCount);
 }
 
 /** How many more history entries a set needs; undefined until the Library has loaded. */
 export function useMissingHistoryCount(): number | undefined {
-  return useLibraryStore(({ library, isLoaded }) =>
-    isLoaded ? Math.max(0, MIN_HISTORY_COUNT - countRecords(library, 'history')) : undefined,
+  return useLibraryStore(({ lists, isLoaded }) =>
+    isLoaded ? Math.max(0, MIN_HISTORY_COUNT - lists.history.length) : undefined,
   );
 }
 
-/** For loading, error and pull-to-refresh states. Its `data` lacks the queued writes. */
+/** For loading, error and pull-to-refresh states. Its `data` lacks the later writes. */
 export function useLibraryQuery(): UseQueryResult<unknown> {
   return useQuery(libraryQuery);
-}
-
-function countRecords(library: Library, list: ListName): number {
-  return Object.values(library).filter((entry) => entry[list]).length;
 }
 
 /** UTC timestamps sort as text, and localeCompare is too slow on Hermes for thousands of rows. */

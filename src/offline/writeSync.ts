@@ -7,15 +7,17 @@ import { queryKeys } from '@/api/queryKeys';
 import { getSession, subscribeToSessionChange } from '@/auth/sessionStore';
 import { combineCleanups, type Cleanup } from '@/lib/combineCleanups';
 import { createBackoffTimer } from '@/lib/createBackoffTimer';
+import { createSerialRunner } from '@/lib/createSerialRunner';
 
 import { subscribeToResume } from './connectivity';
 import { getBookRecords } from './libraryStore';
 import { LIST_NAMES, type Change, type LibraryWrite } from './libraryWrite';
-import { runWithLibraryLock, sendWrite } from './serverLibrary';
+import { sendWrite } from './serverLibrary';
 import { getQueuedWrites, updateQueue } from './writeQueueStore';
 
 type RejectionListener = (write: LibraryWrite, error: unknown) => void;
 
+const runInOrder = createSerialRunner();
 const retryTimer = createBackoffTimer();
 let notifyRejection: RejectionListener = noop;
 let lastChangeTime = 0;
@@ -31,7 +33,7 @@ export function enqueueWrite(book: BookSummary, change: Change): void {
 
 /** Resolves once the queue is empty. Rejects with the error of a write that must be retried. */
 export async function flushWrites(): Promise<void> {
-  if (getQueuedWrites().length > 0) await runWithLibraryLock(sendQueuedWrites);
+  if (getQueuedWrites().length > 0) await runInOrder(sendQueuedWrites);
 }
 
 /** Later than every earlier write and the records on screen, even if the clock is behind them. */
@@ -78,7 +80,7 @@ async function sendNextWrite(): Promise<boolean> {
 }
 
 function syncInBackground(): void {
-  runWithLibraryLock(async () => {
+  runInOrder(async () => {
     if (onlineManager.isOnline() && !retryTimer.isScheduled()) await sendQueuedWrites();
   }).catch(noop);
 }

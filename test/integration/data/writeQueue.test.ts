@@ -2,6 +2,7 @@ import { act, waitFor } from '@testing-library/react-native';
 
 import { useToastStore } from '@/components/toast/toastStore';
 import { useBookActions } from '@/features/records/useBookActions';
+import { chunkedStorage } from '@/offline/chunkedStorage';
 import { useIsOnline } from '@/offline/connectivity';
 import {
   useBookRecords,
@@ -13,8 +14,6 @@ import { usePendingWriteCount } from '@/offline/writeQueueStore';
 
 import { createBooks, DUNE, EMMA, REBECCA } from '../../support/books';
 import { TestDevice } from '../../support/TestDevice';
-
-const RETRY_TIMEOUT = { timeout: 20_000 };
 
 function useQueueState() {
   return {
@@ -109,7 +108,7 @@ test('a refused write is dropped and reported, and the next one is sent', async 
   );
 });
 
-test('a download that began before a write never hides that write', async () => {
+test('a download that began before a write neither delays nor hides it', async () => {
   const device = new TestDevice();
   const savedStates: boolean[] = [];
   const app = await device.launchHook(() => {
@@ -122,11 +121,47 @@ test('a download that began before a write never hides that write', async () => 
 
   savedStates.length = 0;
   act(() => app.current.actions.save(REBECCA));
-  await act(() => new Promise((resolve) => setTimeout(resolve, 50)));
+  await waitFor(() => expect(app.current.pendingCount).toBe(0));
   release();
   await device.waitUntilIdle();
 
   expect(new Set(savedStates)).toEqual(new Set([true]));
+});
+
+test("a later download replaces a confirmed write with another device's change", async () => {
+  const device = new TestDevice();
+  const app = await device.launchHook(useQueueState);
+  act(() => app.current.actions.save(REBECCA));
+  await device.waitUntilIdle();
+  device.account.deleteRecord('saved', 'rebecca', { changed_at: '2098-01-01T00:00:00.000Z' });
+
+  await act(() => app.current.refetch());
+
+  expect(app.current.savedIds).toEqual([]);
+});
+
+test('a confirmed write is available after an offline cold start', async () => {
+  const device = new TestDevice();
+  const app = await device.launchHook(useQueueState);
+  act(() => app.current.actions.save(REBECCA));
+  await device.waitUntilIdle();
+
+  device.setOnline(false);
+  await device.restart();
+
+  expect(app.current).toMatchObject({ savedIds: ['rebecca'], pendingCount: 0 });
+});
+
+test('a write does not store the downloaded Library again', async () => {
+  const device = new TestDevice();
+  const app = await device.launchHook(useQueueState);
+  await waitFor(async () => expect(await chunkedStorage.getItem('library-cache')).not.toBeNull());
+  const setItem = jest.spyOn(chunkedStorage, 'setItem');
+
+  act(() => app.current.actions.save(REBECCA));
+
+  await waitFor(() => expect(setItem).toHaveBeenCalledWith('query-cache', expect.any(String)));
+  expect(setItem).not.toHaveBeenCalledWith('library-cache', expect.any(String));
 });
 
 test('an unreachable server counts as offline until it answers again', async () => {
@@ -138,10 +173,7 @@ test('an unreachable server counts as offline until it answers again', async () 
 
   device.api.isReachable = true;
 
-  await waitFor(
-    () => expect(app.current).toMatchObject({ isOnline: true, pendingCount: 0 }),
-    RETRY_TIMEOUT,
-  );
+  await waitFor(() => expect(app.current).toMatchObject({ isOnline: true, pendingCount: 0 }));
 });
 
 test('the history count includes queued writes', async () => {
