@@ -2,12 +2,13 @@ import { readFile } from 'node:fs/promises';
 
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import type { HistoryPage, RecommendationSet } from '@/api/generated/schema';
+import type { RecommendationSet } from '@/api/generated/schema';
 
+import { openTab } from './support/appShell';
 import { test } from './support/fixtures';
 import { chooseFile, createGoodreadsCsv, importRows, LIBRARY_ROWS } from './support/libraryFiles';
 import { getBookRow, openImport, openLibrary, swipeLeft } from './support/libraryScreens';
-import { createReader, openApp } from './support/readers';
+import { createReader, fetchRecords, openApp } from './support/readers';
 
 async function createReaderWithLibrary() {
   const reader = await createReader();
@@ -55,7 +56,7 @@ test("a file that is not UTF-8 is refused with the server's message", async ({ p
 test('Undo restores a book that was swiped and removed', async ({ page }) => {
   const reader = await createReaderWithLibrary();
   await openLibrary(page, reader);
-  await page.getByRole('tab', { name: 'Read 17' }).click();
+  await openTab(page, 'Read 17');
 
   await swipeLeft(page, 'Circe');
   await page.getByRole('button', { name: 'Remove Circe' }).click();
@@ -65,11 +66,11 @@ test('Undo restores a book that was swiped and removed', async ({ page }) => {
   await page.getByRole('button', { name: 'Undo' }).click();
 
   await expect(getBookRow(page, 'Circe')).toHaveAccessibleName(
-    'Circe by Madeline Miller, 5 stars, Loved · 8 Nov',
+    'Circe by Madeline Miller, 5 stars, Loved · Nov 8',
   );
   await restoration;
-  const { data } = await reader.api.get<HistoryPage>('/history');
-  expect(data.items.find(({ book }) => book.title === 'Circe')).toMatchObject({
+  const history = await fetchRecords(reader, 'history');
+  expect(history.find(({ book }) => book.title === 'Circe')).toMatchObject({
     kind: 'loved',
     rating: 5,
     finished_on: '2026-11-08',
@@ -114,7 +115,7 @@ test('the exported CSV has a byte order mark and imports into another account', 
   page,
 }) => {
   await openApp(page, await createReaderWithLibrary());
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
 
   const button = page.getByRole('button', { name: 'Export Library as CSV' });
   const { name, contents } = await downloadExport(page, button);
@@ -130,7 +131,7 @@ test('the exported CSV has a byte order mark and imports into another account', 
 
 test("the exported JSON holds the reader's history", async ({ page }) => {
   await openApp(page, await createReaderWithLibrary());
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
 
   const button = page.getByRole('button', { name: 'Export everything as JSON' });
   const { contents } = await downloadExport(page, button);

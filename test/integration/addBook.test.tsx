@@ -2,7 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { clearDrafts } from '@/features/addBook/addBookDraft';
 
-import { enterSearchText, launchSearch, pressButton } from '../support/bookScreens';
+import { enterSearchText, pressButton } from '../support/interactions';
+import { launchTab } from '../support/launchers';
 import { TestDevice } from '../support/TestDevice';
 
 let device: TestDevice;
@@ -10,7 +11,7 @@ let device: TestDevice;
 beforeEach(async () => {
   clearDrafts();
   device = new TestDevice();
-  await launchSearch(device);
+  await launchTab(device, 'Search');
   enterSearchText('Orchard');
   await pressButton('Add it yourself');
 });

@@ -2,7 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { createBook } from '../support/books';
-import { launchBookDetail, pressButton } from '../support/bookScreens';
+import { pressAndSettle, pressButton } from '../support/interactions';
+import { launchBookDetail } from '../support/launchers';
 import { TestDevice } from '../support/TestDevice';
 
 async function launchWithBook(fields: Parameters<typeof createBook>[2]) {
@@ -64,8 +65,7 @@ describe('content', () => {
     device.account.createSet('fiction').items[0]!.reason = 'Because you loved Jane Eyre';
     await device.launch();
 
-    await pressButton('Open Rebecca');
-    await device.waitUntilIdle();
+    await pressAndSettle(device, 'Open Rebecca');
 
     expect(screen.getByRole('button', { name: 'Find a copy' })).toBeOnTheScreen();
     expect(screen.getByText('Taste match')).toBeOnTheScreen();
@@ -160,8 +160,7 @@ describe('actions', () => {
   test('Back from a similar book returns to the first book', async () => {
     await launchBookDetail(device, 'emma');
 
-    await pressButton('Dune by Frank Herbert');
-    await device.waitUntilIdle();
+    await pressAndSettle(device, 'Dune by Frank Herbert');
     expect(screen.getByRole('heading', { name: 'Dune' })).toBeOnTheScreen();
     await pressButton('Back');
     expect(screen.getByRole('heading', { name: 'Emma' })).toBeOnTheScreen();

@@ -6,14 +6,10 @@ import { signOut } from '@/auth/signIn';
 import { useSkippedBooksStore } from '@/features/burst/skippedBooksStore';
 
 import { BELOVED, DUNE, HISTORY_BOOKS, REBECCA, UNRATED_BOOK } from '../support/books';
+import { pressByLabel } from '../support/interactions';
+import { launchDevice } from '../support/launchers';
 import { TestDevice } from '../support/TestDevice';
-import {
-  answerCards,
-  getBurstTitle,
-  launchDevice,
-  openBurst,
-  pressByLabel,
-} from '../support/tonightScreens';
+import { answerCards, getBurstTitle, openBurst } from '../support/tonight';
 
 const BEFORE_RESET = '2024-03-01T12:00:00.000Z';
 

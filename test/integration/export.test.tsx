@@ -1,13 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { launchTab } from '../support/launchers';
 import { TestDevice } from '../support/TestDevice';
 
-async function openSettings() {
-  const device = new TestDevice({ historyCount: 0 });
-  await device.launch();
-  fireEvent.press(await screen.findByLabelText('Settings'));
-  await device.waitUntilIdle();
-  return device;
+function openSettings() {
+  return launchTab(new TestDevice({ historyCount: 0 }), 'Settings');
 }
 
 function exportCsv() {

@@ -4,6 +4,8 @@ import type { ImportReport } from '@/api/generated/schema';
 import type { PickedFile } from '@/platform/services';
 
 import { FakeApiError } from '../support/fakeRoutes';
+import { pressAndSettle } from '../support/interactions';
+import { launchTab } from '../support/launchers';
 import { TestDevice } from '../support/TestDevice';
 
 const MAX_FILE_BYTES = 10 * 1024 * 1024;
@@ -30,16 +32,9 @@ async function openImport(file: PickedFile | null = createFile(), report = REPOR
     if (query?.dry_run === 'false') account.putRecord('history', 'dune', { source: 'import' });
     return report;
   });
-  await device.launch();
-  fireEvent.press(await screen.findByLabelText('Library'));
-  fireEvent.press(await screen.findByRole('button', { name: 'Import your books' }));
-  await device.waitUntilIdle();
+  await launchTab(device, 'Library');
+  await pressAndSettle(device, 'Import your books');
   return device;
-}
-
-async function pressButton(device: TestDevice, name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await device.waitUntilIdle();
 }
 
 test('the instructions follow the chosen service', async () => {
@@ -53,7 +48,7 @@ test('the instructions follow the chosen service', async () => {
 test('choosing a file previews it without importing', async () => {
   const device = await openImport();
 
-  await pressButton(device, 'Choose a file');
+  await pressAndSettle(device, 'Choose a file');
 
   expect(screen.getByRole('heading', { name: '2 books to add' })).toBeOnTheScreen();
   expect(screen.getByText('Frank Herbert')).toBeOnTheScreen();
@@ -66,7 +61,7 @@ test.each([
   ['Warnings 1', 'Its finish date is in the future.'],
 ])('the preview tab %s lists its rows', async (name, expectedText) => {
   const device = await openImport();
-  await pressButton(device, 'Choose a file');
+  await pressAndSettle(device, 'Choose a file');
 
   fireEvent.press(screen.getByRole('tab', { name }));
 
@@ -82,7 +77,7 @@ test('the preview of 20,000 rows renders only the first ones', async () => {
   const report = { ...REPORT, matched: [], matched_count: 0, added, added_count: 20_000 };
   const device = await openImport(createFile(), report);
 
-  await pressButton(device, 'Choose a file');
+  await pressAndSettle(device, 'Choose a file');
 
   expect(screen.getByRole('button', { name: 'Import 20,000 books' })).toBeOnTheScreen();
   expect(screen.getAllByText(/^Diary \d+$/).length).toBeLessThan(50);
@@ -90,11 +85,11 @@ test('the preview of 20,000 rows renders only the first ones', async () => {
 
 test('a confirmed import leads to the Read list with its books', async () => {
   const device = await openImport();
-  await pressButton(device, 'Choose a file');
+  await pressAndSettle(device, 'Choose a file');
 
-  await pressButton(device, 'Import 2 books');
+  await pressAndSettle(device, 'Import 2 books');
   expect(screen.getByRole('heading', { name: '2 books added' })).toBeOnTheScreen();
-  await pressButton(device, 'Open Library');
+  await pressAndSettle(device, 'Open Library');
 
   expect(screen.getByRole('tab', { name: 'Read 1' })).toBeSelected();
   expect(screen.getByRole('button', { name: /^Dune by/ })).toBeOnTheScreen();
@@ -103,7 +98,7 @@ test('a confirmed import leads to the Read list with its books', async () => {
 test('closing the picker changes nothing', async () => {
   const device = await openImport(null);
 
-  await pressButton(device, 'Choose a file');
+  await pressAndSettle(device, 'Choose a file');
 
   expect(screen.getByRole('button', { name: 'Choose a file' })).toBeEnabled();
   expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
@@ -113,7 +108,7 @@ test('a file over 10 MB is refused before it is read', async () => {
   const file = createFile({ size: MAX_FILE_BYTES + 1 });
   const device = await openImport(file);
 
-  await pressButton(device, 'Choose a file');
+  await pressAndSettle(device, 'Choose a file');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/over the limit of 10 MB/);
   expect(file.read).not.toHaveBeenCalled();
@@ -123,7 +118,7 @@ test('a file over 10 MB of unreported size is refused before it is uploaded', as
   const read = () => Promise.resolve(new ArrayBuffer(MAX_FILE_BYTES + 1));
   const device = await openImport(createFile({ size: null, read }));
 
-  await pressButton(device, 'Choose a file');
+  await pressAndSettle(device, 'Choose a file');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/over the limit of 10 MB/);
   expect(device.api.getRequests('post /imports')).toEqual([]);
@@ -132,7 +127,7 @@ test('a file over 10 MB of unreported size is refused before it is uploaded', as
 test('a file that cannot be read is reported', async () => {
   const device = await openImport(createFile({ read: () => Promise.reject(new Error('ENOENT')) }));
 
-  await pressButton(device, 'Choose a file');
+  await pressAndSettle(device, 'Choose a file');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/Couldn't open that file/);
 });
@@ -146,7 +141,7 @@ test.each([
     throw new FakeApiError(status, code, message);
   });
 
-  await pressButton(device, 'Choose a file');
+  await pressAndSettle(device, 'Choose a file');
 
   expect(screen.getByRole('alert')).toHaveTextContent(message);
   expect(screen.queryByRole('button', { name: 'Retry' })).not.toBeOnTheScreen();
@@ -155,19 +150,19 @@ test.each([
 test('Retry previews the same file after a timeout', async () => {
   const device = await openImport();
   device.api.failNextRequest('post /imports', 'timeout');
-  await pressButton(device, 'Choose a file');
+  await pressAndSettle(device, 'Choose a file');
 
-  await pressButton(device, 'Retry');
+  await pressAndSettle(device, 'Retry');
 
   expect(screen.getByRole('heading', { name: '2 books to add' })).toBeOnTheScreen();
 });
 
 test('a failed import keeps its preview for another attempt', async () => {
   const device = await openImport();
-  await pressButton(device, 'Choose a file');
+  await pressAndSettle(device, 'Choose a file');
   device.api.failNextRequest('post /imports', { status: 503, code: 'database_unavailable' });
 
-  await pressButton(device, 'Import 2 books');
+  await pressAndSettle(device, 'Import 2 books');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/unavailable right now/);
   expect(screen.getByRole('button', { name: 'Import 2 books' })).toBeEnabled();
@@ -175,7 +170,7 @@ test('a failed import keeps its preview for another attempt', async () => {
 
 test('an import that fails after the reader left is reported in a toast', async () => {
   const device = await openImport();
-  await pressButton(device, 'Choose a file');
+  await pressAndSettle(device, 'Choose a file');
   device.api.failNextRequest('post /imports', { status: 503, code: 'database_unavailable' });
   const releaseResponse = device.api.holdResponses('post /imports');
   fireEvent.press(screen.getByRole('button', { name: 'Import 2 books' }));

@@ -2,13 +2,9 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import * as bookRowModule from '@/components/BookRow';
 
+import { pressAndSettle, pressButton, selectTab } from '../support/interactions';
+import { launchTab } from '../support/launchers';
 import { TestDevice } from '../support/TestDevice';
-
-async function openLibrary(device: TestDevice) {
-  await device.launch();
-  fireEvent.press(await screen.findByLabelText('Library'));
-  await device.waitUntilIdle();
-}
 
 function createDeviceWithSavedBooks() {
   const device = new TestDevice({ historyCount: 0 });
@@ -29,7 +25,7 @@ test('the segments count each list, and the header counts each book once', async
   device.account.putRecord('history', 'dune');
   device.account.putRecord('dismissed', 'beloved');
 
-  await openLibrary(device);
+  await launchTab(device, 'Library');
 
   expect(screen.getByRole('tab', { name: 'Saved 3' })).toBeSelected();
   expect(screen.getByRole('tab', { name: 'Read 1' })).toBeOnTheScreen();
@@ -38,7 +34,7 @@ test('the segments count each list, and the header counts each book once', async
 });
 
 test('saved books are listed under month headings', async () => {
-  await openLibrary(createDeviceWithSavedBooks());
+  await launchTab(createDeviceWithSavedBooks(), 'Library');
 
   expect(screen.getByRole('heading', { name: 'February 2026' })).toBeOnTheScreen();
   expect(screen.getByRole('heading', { name: 'November 2025' })).toBeOnTheScreen();
@@ -52,19 +48,19 @@ test('a read book shows its finish date, and an undated one the date it was adde
     finished_on: '2025-01-08',
   });
   device.account.putRecord('history', 'emma', { changed_at: new Date(2026, 2, 4).toISOString() });
-  await openLibrary(device);
+  await launchTab(device, 'Library');
 
   fireEvent.press(screen.getByRole('tab', { name: 'Read 2' }));
 
   expect(
-    await screen.findByLabelText('Dune by Frank Herbert, 5 stars, Loved · 8 Jan'),
+    await screen.findByLabelText('Dune by Frank Herbert, 5 stars, Loved · Jan 8'),
   ).toBeOnTheScreen();
-  expect(screen.getByLabelText('Emma by Jane Austen, Added 4 Mar')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Emma by Jane Austen, Added Mar 4')).toBeOnTheScreen();
 });
 
 test('the Remove accessibility action deletes the record', async () => {
   const device = createDeviceWithSavedBooks();
-  await openLibrary(device);
+  await launchTab(device, 'Library');
 
   removeWithAccessibilityAction(/^Dune by/);
   await device.waitUntilIdle();
@@ -75,11 +71,10 @@ test('the Remove accessibility action deletes the record', async () => {
 
 test('Undo returns a removed book to its position', async () => {
   const device = createDeviceWithSavedBooks();
-  await openLibrary(device);
+  await launchTab(device, 'Library');
   removeWithAccessibilityAction(/^Dune by/);
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Undo' }));
-  await device.waitUntilIdle();
+  await pressAndSettle(device, 'Undo');
 
   expect(screen.getByRole('button', { name: /^Dune by/ })).toBeOnTheScreen();
   expect(device.account.listBookIds('saved')).toEqual(['rebecca', 'dune', 'emma']);
@@ -88,7 +83,7 @@ test('Undo returns a removed book to its position', async () => {
 test('removing a book renders no other row again', async () => {
   const renderRow = jest.spyOn(bookRowModule, 'BookRow');
   const device = createDeviceWithSavedBooks();
-  await openLibrary(device);
+  await launchTab(device, 'Library');
   expect(renderRow).toHaveBeenCalled();
   renderRow.mockClear();
 
@@ -101,10 +96,10 @@ test('removing a book renders no other row again', async () => {
 test.each(['Saved 0', 'Read 0', 'Dismissed 0'])(
   'the empty list %s links to Search',
   async (name) => {
-    await openLibrary(new TestDevice({ historyCount: 0 }));
+    await launchTab(new TestDevice({ historyCount: 0 }), 'Library');
     fireEvent.press(screen.getByRole('tab', { name }));
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Search for a book' }));
+    await pressButton('Search for a book');
 
     expect(await screen.findByLabelText('Search books')).toBeOnTheScreen();
   },
@@ -112,11 +107,11 @@ test.each(['Saved 0', 'Read 0', 'Dismissed 0'])(
 
 test('a cold start without a network shows the cached Library under a banner', async () => {
   const device = createDeviceWithSavedBooks();
-  await openLibrary(device);
+  await launchTab(device, 'Library');
   device.setOnline(false);
 
   await device.restart();
-  fireEvent.press(await screen.findByLabelText('Library'));
+  await selectTab('Library');
   await device.waitUntilIdle();
 
   expect(screen.getByRole('button', { name: /^Dune by/ })).toBeOnTheScreen();
@@ -126,7 +121,7 @@ test('a cold start without a network shows the cached Library under a banner', a
 test('Retry loads a Library that failed to load', async () => {
   const device = createDeviceWithSavedBooks();
   device.api.isReachable = false;
-  await openLibrary(device);
+  await launchTab(device, 'Library');
   expect(screen.getByRole('heading', { name: "Couldn't load your Library" })).toBeOnTheScreen();
   device.api.isReachable = true;
 
@@ -137,16 +132,16 @@ test('Retry loads a Library that failed to load', async () => {
 });
 
 test('Add it yourself opens the form for an own book', async () => {
-  await openLibrary(new TestDevice({ historyCount: 0 }));
+  await launchTab(new TestDevice({ historyCount: 0 }), 'Library');
 
   fireEvent.press(screen.getByRole('button', { name: 'Add books' }));
-  fireEvent.press(await screen.findByRole('button', { name: 'Add it yourself' }));
+  await pressButton('Add it yourself');
 
   expect(await screen.findByRole('button', { name: 'Add book' })).toBeOnTheScreen();
 });
 
 test('a guest is invited to sign in', async () => {
-  await openLibrary(new TestDevice({ session: 'guest' }));
+  await launchTab(new TestDevice({ session: 'guest' }), 'Library');
 
   expect(screen.getByRole('heading', { name: 'A home for your books' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();

@@ -3,7 +3,8 @@ import { format } from 'date-fns/format';
 
 import type { DatePickerProps } from '@/platform/services';
 
-import { launchBookDetail, pressButton } from '../support/bookScreens';
+import { pressAndSettle, pressButton } from '../support/interactions';
+import { launchBookDetail } from '../support/launchers';
 import { TestDevice } from '../support/TestDevice';
 
 const EXISTING_ENTRY = { kind: 'loved', rating: 5, finished_on: '2024-03-09' } as const;
@@ -72,8 +73,7 @@ test('a future date is refused', async () => {
   await openNewEntry();
 
   await pickDate('2999-01-01');
-  await pressButton('Add to Read');
-  await device.waitUntilIdle();
+  await pressAndSettle(device, 'Add to Read');
 
   expect(screen.getByText("The finish date can't be in the future.")).toBeOnTheScreen();
   expect(device.account.getRecords('emma').history).toBeNull();

@@ -1,12 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { findHeading, launchSettings, pressAndSettle } from '../support/accountScreens';
-import { pressButton } from '../support/bookScreens';
+import { findHeading, pressAndSettle, pressButton } from '../support/interactions';
+import { launchTab } from '../support/launchers';
 import { TestDevice } from '../support/TestDevice';
 
 async function launchPaywall(device = new TestDevice()) {
-  await launchSettings(device);
+  await launchTab(device, 'Settings');
   await pressAndSettle(device, 'Get Premium');
   return device;
 }
@@ -33,7 +33,7 @@ test('the Paywall links to the privacy policy', async () => {
 });
 
 test('buying is disabled until the price has loaded', async () => {
-  const device = await launchSettings(new TestDevice());
+  const device = await launchTab(new TestDevice(), 'Settings');
   jest.spyOn(device.billing, 'getProduct').mockReturnValue(new Promise(() => undefined));
 
   await pressButton('Get Premium');
@@ -113,7 +113,7 @@ test('Restore closes the Paywall when the store has a subscription', async () =>
 });
 
 test('Settings restores a subscription', async () => {
-  const device = await launchSettings(new TestDevice());
+  const device = await launchTab(new TestDevice(), 'Settings');
   await device.billing.buy(device.account.profile.id);
 
   await pressAndSettle(device, 'Restore purchases');

@@ -4,7 +4,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { httpClient } from '@/api/client';
 import { signOut } from '@/auth/signIn';
 
-import { enterSearchText, launchSearch, pressButton, selectTab } from '../support/bookScreens';
+import { enterSearchText, pressAndSettle, pressButton, selectTab } from '../support/interactions';
+import { launchTab } from '../support/launchers';
 import { TestDevice } from '../support/TestDevice';
 
 const EMMA_ROW = 'Emma by Jane Austen, 1990';
@@ -27,7 +28,7 @@ function submitSearch(text: string) {
 
 describe('requests', () => {
   test('consecutive keystrokes send one request', async () => {
-    await launchSearch(device);
+    await launchTab(device, 'Search');
 
     ['Em', 'Emm', 'Emma '].forEach(enterSearchText);
     await screen.findByLabelText(EMMA_ROW);
@@ -36,7 +37,7 @@ describe('requests', () => {
   });
 
   test('a new query aborts the request in flight', async () => {
-    await launchSearch(device);
+    await launchTab(device, 'Search');
     const adapter = jest.fn(device.api.adapter);
     httpClient.defaults.adapter = adapter;
     const releaseResponses = device.api.holdResponses('get /books/search');
@@ -52,7 +53,7 @@ describe('requests', () => {
   });
 
   test('results stay while the next ones load', async () => {
-    await launchSearch(device);
+    await launchTab(device, 'Search');
     submitSearch('Emma');
     await screen.findByLabelText(EMMA_ROW);
     const releaseResponses = device.api.holdResponses('get /books/search');
@@ -67,7 +68,7 @@ describe('requests', () => {
   });
 
   test('the end of the list loads the next page', async () => {
-    await launchSearch(device);
+    await launchTab(device, 'Search');
     submitSearch('Novel');
     await device.waitUntilIdle();
 
@@ -82,7 +83,7 @@ describe('results', () => {
   test("a row shows the reader's state", async () => {
     device.account.putRecord('history', 'emma', { kind: 'loved', rating: 5 });
     device.account.putRecord('saved', 'emma');
-    await launchSearch(device);
+    await launchTab(device, 'Search');
 
     submitSearch('Emma');
 
@@ -92,31 +93,28 @@ describe('results', () => {
   });
 
   test('one tap adds a result as read with the source search, and Undo removes it', async () => {
-    await launchSearch(device);
+    await launchTab(device, 'Search');
     submitSearch('Emma');
 
-    await pressButton('Add Emma to Read');
-    await device.waitUntilIdle();
+    await pressAndSettle(device, 'Add Emma to Read');
     expect(device.account.getRecords('emma').history?.source).toBe('search');
 
-    await pressButton('Undo');
-    await device.waitUntilIdle();
+    await pressAndSettle(device, 'Undo');
     expect(device.account.getRecords('emma').history).toBeNull();
   });
 
   test('a guest can search and open a book', async () => {
     device = new TestDevice({ session: 'guest' });
-    await launchSearch(device);
+    await launchTab(device, 'Search');
     submitSearch('Emma');
 
-    await pressButton(EMMA_ROW);
-    await device.waitUntilIdle();
+    await pressAndSettle(device, EMMA_ROW);
 
     expect(screen.getByText('A synopsis of Emma.')).toBeOnTheScreen();
   });
 
   test('no match offers the other field', async () => {
-    await launchSearch(device);
+    await launchTab(device, 'Search');
     submitSearch('Austen');
     await screen.findByText('No books found');
 
@@ -126,7 +124,7 @@ describe('results', () => {
   });
 
   test('a failed search can be retried', async () => {
-    await launchSearch(device);
+    await launchTab(device, 'Search');
     device.api.failNextRequest('get /books/search', { status: 500, code: 'internal_error' });
     submitSearch('Emma');
 
@@ -136,7 +134,7 @@ describe('results', () => {
   });
 
   test('offline it asks for a connection, and searches on reconnect', async () => {
-    await launchSearch(device);
+    await launchTab(device, 'Search');
     device.setOnline(false);
 
     submitSearch('Emma');
@@ -151,7 +149,7 @@ describe('results', () => {
 
 describe('suggestions', () => {
   async function addRecentSearch() {
-    await launchSearch(device);
+    await launchTab(device, 'Search');
     submitSearch('emm');
     await device.waitUntilIdle();
     await pressButton('Clear search');
@@ -160,7 +158,7 @@ describe('suggestions', () => {
 
   test('the author of a loved book is suggested', async () => {
     device.account.putRecord('history', 'rebecca', { kind: 'loved' });
-    await launchSearch(device);
+    await launchTab(device, 'Search');
 
     await pressButton('Books by Daphne du Maurier');
 
@@ -171,7 +169,7 @@ describe('suggestions', () => {
     await addRecentSearch();
     await device.restart();
     await device.waitUntilIdle();
-    await selectTab(screen.getByLabelText('Search'));
+    await selectTab('Search');
 
     await pressButton('emm');
 
@@ -190,8 +188,7 @@ describe('suggestions', () => {
     await addRecentSearch();
 
     act(() => signOut());
-    await pressButton('Browse books as a guest');
-    await device.waitUntilIdle();
+    await pressAndSettle(device, 'Browse books as a guest');
 
     expect(screen.getByText('Start with an author')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'emm' })).toBeNull();

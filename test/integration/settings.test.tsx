@@ -5,20 +5,20 @@ import { useAnalyticsStore } from '@/features/analytics/analytics';
 import { setAppearance, useAppearanceStore } from '@/theme/appearanceStore';
 
 import {
-  createLink,
   enterText,
   findHeading,
-  getEmailedLink,
-  launchSettings,
-  openLink,
   pressAndSettle,
-} from '../support/accountScreens';
-import { launchBookDetail, pressButton } from '../support/bookScreens';
+  pressButton,
+  pressByLabel,
+  selectTab,
+} from '../support/interactions';
+import { launchBookDetail, launchTab } from '../support/launchers';
+import { createLink, getEmailedLink, openLink } from '../support/signIn';
 import { TestDevice } from '../support/TestDevice';
 
 test('Settings links to the privacy policy', async () => {
   jest.mocked(Linking.openURL).mockClear().mockResolvedValueOnce(true);
-  await launchSettings(new TestDevice());
+  await launchTab(new TestDevice(), 'Settings');
 
   await pressButton('Privacy policy');
 
@@ -27,19 +27,19 @@ test('Settings links to the privacy policy', async () => {
 
 describe('preferences', () => {
   test('the default category is stored in the account', async () => {
-    const device = await launchSettings(new TestDevice());
+    const device = await launchTab(new TestDevice(), 'Settings');
 
-    fireEvent.press(screen.getByLabelText('Non-fiction'));
+    pressByLabel('Non-fiction');
     await device.waitUntilIdle();
 
     expect(device.account.profile.default_category).toBe('nonfiction');
   });
 
   test('a default category that could not be saved reverts with an error', async () => {
-    const device = await launchSettings(new TestDevice());
+    const device = await launchTab(new TestDevice(), 'Settings');
     device.setOnline(false);
 
-    fireEvent.press(screen.getByLabelText('Non-fiction'));
+    pressByLabel('Non-fiction');
     await device.waitUntilIdle();
 
     expect(screen.getByText(/Can't reach Tercet/)).toBeOnTheScreen();
@@ -47,16 +47,16 @@ describe('preferences', () => {
   });
 
   test('the appearance can be overridden', async () => {
-    await launchSettings(new TestDevice());
+    await launchTab(new TestDevice(), 'Settings');
 
-    fireEvent.press(screen.getByLabelText('Dark'));
+    pressByLabel('Dark');
 
     expect(useAppearanceStore.getState().appearance).toBe('dark');
     act(() => setAppearance('system'));
   });
 
   test('a guest can opt out of analytics', async () => {
-    await launchSettings(new TestDevice({ session: 'guest' }));
+    await launchTab(new TestDevice({ session: 'guest' }), 'Settings');
 
     fireEvent.press(screen.getByRole('switch', { name: 'Share anonymous usage' }));
 
@@ -64,7 +64,7 @@ describe('preferences', () => {
   });
 
   test('a guest sees an invitation and the version, and no account rows', async () => {
-    await launchSettings(new TestDevice({ session: 'guest' }));
+    await launchTab(new TestDevice({ session: 'guest' }), 'Settings');
 
     expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
     expect(screen.getByText('Tercet 1.0.0')).toBeOnTheScreen();
@@ -74,7 +74,7 @@ describe('preferences', () => {
 
 describe('password', () => {
   async function changePassword(currentPassword: string, newPassword: string) {
-    const device = await launchSettings(new TestDevice());
+    const device = await launchTab(new TestDevice(), 'Settings');
     await pressAndSettle(device, 'Change password');
     await enterText('Current password', currentPassword);
     await enterText('New password', newPassword);
@@ -100,7 +100,7 @@ describe('password', () => {
   });
 
   test('an emailed link stands in for a forgotten password', async () => {
-    const device = await launchSettings(new TestDevice());
+    const device = await launchTab(new TestDevice(), 'Settings');
     await pressAndSettle(device, 'Change password');
     await pressAndSettle(device, 'Forgot your password?');
     await pressAndSettle(device, 'Email me a link');
@@ -115,7 +115,7 @@ describe('password', () => {
   test('a first password needs a link unless the session was just verified', async () => {
     const device = new TestDevice();
     device.account.profile.has_password = false;
-    await launchSettings(device);
+    await launchTab(device, 'Settings');
 
     await pressAndSettle(device, 'Add a password');
 
@@ -136,7 +136,7 @@ describe('password', () => {
 
 describe('confirmations', () => {
   test('sign-out revokes the session and opens Welcome', async () => {
-    const device = await launchSettings(new TestDevice());
+    const device = await launchTab(new TestDevice(), 'Settings');
     await pressAndSettle(device, 'Sign out');
 
     await pressAndSettle(device, 'Yes, sign out');
@@ -151,7 +151,7 @@ describe('confirmations', () => {
     device.setOnline(false);
     await pressAndSettle(device, 'Save');
     await pressAndSettle(device, 'Back');
-    fireEvent.press(screen.getByLabelText('Settings'));
+    await selectTab('Settings');
 
     await pressAndSettle(device, 'Sign out');
 
@@ -159,7 +159,7 @@ describe('confirmations', () => {
   });
 
   test('clearing the taste profile offers Book Burst', async () => {
-    const device = await launchSettings(new TestDevice());
+    const device = await launchTab(new TestDevice(), 'Settings');
     await pressAndSettle(device, 'Clear taste profile');
 
     await pressAndSettle(device, 'Clear my taste');
@@ -172,7 +172,7 @@ describe('confirmations', () => {
   test.each(['Clear taste profile', 'Delete account', 'Sign out'])(
     'canceling "%s" sends no request',
     async (label) => {
-      const device = await launchSettings(new TestDevice());
+      const device = await launchTab(new TestDevice(), 'Settings');
       const requestCount = device.api.requests.length;
 
       await pressAndSettle(device, label);
@@ -184,7 +184,7 @@ describe('confirmations', () => {
   );
 
   test('account deletion first warns about the store subscription', async () => {
-    const device = await launchSettings(new TestDevice());
+    const device = await launchTab(new TestDevice(), 'Settings');
 
     await pressAndSettle(device, 'Delete account');
 
@@ -192,7 +192,7 @@ describe('confirmations', () => {
   });
 
   test('a failed account deletion is shown in the sheet', async () => {
-    const device = await launchSettings(new TestDevice());
+    const device = await launchTab(new TestDevice(), 'Settings');
     await pressAndSettle(device, 'Delete account');
     device.setOnline(false);
 

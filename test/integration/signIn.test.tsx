@@ -3,17 +3,15 @@ import { BackHandler, Platform } from 'react-native';
 
 import { getSession } from '@/auth/sessionStore';
 
+import { enterText, findHeading, pressAndSettle } from '../support/interactions';
+import { launchBookDetail } from '../support/launchers';
 import {
   createLink,
-  enterText,
-  findHeading,
   getEmailedLink,
   openLink,
-  pressAndSettle,
   requestLink,
   submitPassword,
-} from '../support/accountScreens';
-import { launchBookDetail } from '../support/bookScreens';
+} from '../support/signIn';
 import { TestDevice } from '../support/TestDevice';
 
 async function launchWelcome(historyCount = 5) {

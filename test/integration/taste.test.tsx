@@ -1,6 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { FakeApiError } from '../support/fakeRoutes';
+import { pressAndSettle } from '../support/interactions';
+import { launchTab } from '../support/launchers';
 import { TestDevice } from '../support/TestDevice';
 
 function createDeviceWithTaste() {
@@ -23,10 +25,8 @@ function createDeviceWithTaste() {
 }
 
 async function openTaste(device: TestDevice) {
-  await device.launch();
-  fireEvent.press(await screen.findByLabelText('Library'));
-  fireEvent.press(await screen.findByRole('button', { name: 'Your taste' }));
-  await device.waitUntilIdle();
+  await launchTab(device, 'Library');
+  await pressAndSettle(device, 'Your taste');
 }
 
 function listRowTitles() {

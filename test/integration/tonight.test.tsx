@@ -4,8 +4,10 @@ import * as library from '@/offline/useLibrary';
 
 import { BELOVED, DUNE, HISTORY_BOOKS, REBECCA } from '../support/books';
 import { FakeApiError } from '../support/fakeRoutes';
+import { pressButton, pressByLabel, selectTab } from '../support/interactions';
+import { launchDevice, launchWithSet } from '../support/launchers';
 import { TestDevice } from '../support/TestDevice';
-import { launchDevice, launchWithSet, listSetCards, pressByLabel } from '../support/tonightScreens';
+import { listSetCards } from '../support/tonight';
 
 describe('without a set', () => {
   test("generates one set, in the profile's default category", async () => {
@@ -39,7 +41,7 @@ describe('without a set', () => {
     await launchDevice(new TestDevice({ historyCount: 4 }));
 
     expect(screen.getByText(/^Add 1 more book you've read/)).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Import your library' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Import your books' })).toBeOnTheScreen();
   });
 
   test('with no usage left, says when sets return and offers Premium', async () => {
@@ -70,7 +72,7 @@ describe('without a set', () => {
     device.api.failNextRequest('post /sets', { status: 503, code: 'database_unavailable' });
     await device.launch();
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+    await pressButton('Retry');
 
     expect(await screen.findByRole('button', { name: 'New set, 2 left today' })).toBeOnTheScreen();
   });
@@ -89,7 +91,7 @@ describe('without a set', () => {
   test('invites a guest to sign in', async () => {
     await launchDevice(new TestDevice({ session: 'guest' }));
 
-    fireEvent.press(screen.getByLabelText('Tonight'));
+    await selectTab('Tonight');
 
     expect(await screen.findByText('Three books, picked for you')).toBeOnTheScreen();
   });

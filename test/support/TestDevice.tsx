@@ -12,8 +12,8 @@ import { App } from '@/App';
 import { useSessionStore } from '@/auth/sessionStore';
 import { hideToast } from '@/components/toast/toastStore';
 import { useStartup } from '@/features/startup/useStartup';
-import { PERSIST_THROTTLE_MS } from '@/offline/cachePersistence';
-import { offlineDatabase } from '@/offline/chunkedStorage';
+import { clearCache, PERSIST_THROTTLE_MS } from '@/offline/cachePersistence';
+import { chunkedStorage, offlineDatabase } from '@/offline/chunkedStorage';
 import { getQueuedWrites } from '@/offline/writeQueueStore';
 import { PlatformServicesContext } from '@/platform/PlatformServicesContext';
 import type { PlatformServices } from '@/platform/services';
@@ -22,24 +22,25 @@ import { createFakeBilling } from '../../dev/fakeBilling';
 import { HISTORY_BOOKS } from './books';
 import { FakeApi } from './FakeApi';
 
-const WAIT_OPTIONS = { timeout: 20_000, interval: 10 };
+const WAIT_OPTIONS = { interval: 10 };
 
 afterEach(async () => {
-  await terminateApp();
+  cleanup();
+  clearCache();
+  resetProcessState();
+  // Storage operations run in order, so this one ends after those that the test left.
+  await chunkedStorage.getItem('');
   await Promise.all([AsyncStorage.clear(), offlineDatabase.clear()]);
 });
 
 /** Drops what a process loses when it ends. Stores reload themselves at the next launch. */
-async function terminateApp() {
-  cleanup();
-  // A throttled save can wait for two intervals.
-  await new Promise((resolve) => setTimeout(resolve, 2 * PERSIST_THROTTLE_MS + 50));
+function resetProcessState() {
   queryClient.clear();
   onlineManager.setOnline(true);
   hideToast();
 }
 
-interface TestDeviceOptions {
+export interface TestDeviceOptions {
   session?: 'signedIn' | 'guest' | 'signedOut';
   /** How many of HISTORY_BOOKS the account has read. */
   historyCount?: number;
@@ -116,7 +117,10 @@ export class TestDevice {
 
   /** A cold start that keeps the storage, the server and the network state. */
   async restart({ url }: { url?: string } = {}) {
-    await terminateApp();
+    cleanup();
+    // A throttled save can wait for two intervals.
+    await new Promise((resolve) => setTimeout(resolve, 2 * PERSIST_THROTTLE_MS + 50));
+    resetProcessState();
     await this.startApp(url);
   }
 

@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { openTab } from './appShell';
+
 export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
 }
@@ -9,7 +11,7 @@ export function getSearchField(page: Page) {
 }
 
 export async function searchBooks(page: Page, text: string) {
-  await page.getByRole('tab', { name: 'Search' }).click();
+  await openTab(page, 'Search');
   await getSearchField(page).fill(text);
 }
 

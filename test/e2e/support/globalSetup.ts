@@ -22,6 +22,7 @@ const VITE_CONFIG = {
 /** Starts the server's development entry point, which creates, migrates and seeds the database. */
 async function startApi(port: number, teardowns: Teardown[]) {
   const databaseName = `tercet_e2e_${randomBytes(6).toString('hex')}`;
+  process.env.API_DATABASE_URL = getDatabaseUrl(databaseName);
   const server = spawn('npm', ['run', '--silent', 'dev'], {
     cwd: path.join(PROJECT_ROOT, 'server'),
     // A process group of its own, so that one signal reaches npm's children too.
@@ -29,7 +30,7 @@ async function startApi(port: number, teardowns: Teardown[]) {
     stdio: ['ignore', 'pipe', 'inherit'],
     env: {
       ...process.env,
-      DATABASE_URL: getDatabaseUrl(databaseName),
+      DATABASE_URL: process.env.API_DATABASE_URL,
       PORT: String(port),
       AUTH_RATE_LIMIT_PER_MINUTE: '100000',
       API_RATE_LIMIT_PER_MINUTE: '100000',

@@ -2,7 +2,13 @@ import type { Page } from '@playwright/test';
 
 import type { Reader } from './readers';
 
-type Row = [title: string, author: string, shelf: string, rating?: number, dateRead?: string];
+export type Row = [
+  title: string,
+  author: string,
+  shelf: string,
+  rating?: number,
+  dateRead?: string,
+];
 
 export function createGoodreadsCsv(rows: Row[]) {
   const lines = rows.map(

@@ -1,10 +1,11 @@
 import { expect, type Page } from '@playwright/test';
 
+import { openTab } from './appShell';
 import { openApp, type Reader } from './readers';
 
 export async function openLibrary(page: Page, reader: Reader) {
   await openApp(page, reader);
-  await page.getByRole('tab', { name: 'Library' }).click();
+  await openTab(page, 'Library');
 }
 
 export async function openImport(page: Page, reader: Reader) {

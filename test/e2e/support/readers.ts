@@ -23,8 +23,7 @@ async function requestLinkToken(email: string) {
 }
 
 /** Creates an account through the API. `api` sends requests as that reader. */
-export async function createReader({ lovedBookCount = 0 } = {}) {
-  const email = createEmailAddress();
+export async function createReader({ lovedBookCount = 0, email = createEmailAddress() } = {}) {
   const { data: session } = await createApiClient().post<Schemas['SignInResult']>('/auth/verify', {
     token: await requestLinkToken(email),
   });
@@ -37,6 +36,12 @@ export async function createReader({ lovedBookCount = 0 } = {}) {
     }
   }
   return { email, profile: session.profile, session, api };
+}
+
+/** Newest first. */
+export async function fetchRecords(reader: Reader, list: 'history' | 'saved' | 'dismissed') {
+  type Item = Schemas['RecordItem'] & Partial<Schemas['HistoryEntry']>;
+  return (await reader.api.get<{ items: Item[] }>(`/${list}`)).data.items;
 }
 
 /** Opens the app as a reader who signed in earlier. A later sign-out survives a reload. */

@@ -3,7 +3,9 @@ import { expect, type Page } from '@playwright/test';
 import type { ActiveSet, Category } from '@/api/generated/schema';
 
 import { getButton } from './bookScreens';
-import type { Reader } from './readers';
+import { createReader, openApp, type Reader } from './readers';
+
+export const FIVE_ANSWERS = ['Loved', 'Read', 'Loved', 'Read', 'Loved'];
 
 export function getNewSetButton(page: Page) {
   return page.getByRole('button', { name: /^New set/ });
@@ -51,4 +53,20 @@ export async function dragTopCard(page: Page, offset: { x: number; y: number }) 
   await page.mouse.down();
   const [x, y] = [box.x + box.width / 2 + offset.x, box.y + box.height / 2 + offset.y];
   await page.mouse.move(x, y, { steps: 12 });
+}
+
+export async function openWithSet(page: Page, setCount = 1) {
+  const reader = await createReader({ lovedBookCount: 5 });
+  for (let index = 0; index < setCount; index++) await reader.api.post('/sets?category=fiction');
+  await openApp(page, reader);
+  const { items, titles } = await fetchActiveSet(reader);
+  await expect(getSetTitles(page)).toHaveText(titles);
+  return { reader, items, titles };
+}
+
+export async function startBurst(page: Page) {
+  const reader = await createReader();
+  await openApp(page, reader);
+  await openBurst(page);
+  return reader;
 }

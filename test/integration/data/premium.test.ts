@@ -92,8 +92,7 @@ test('the subscription is verified again when it expires', async () => {
   device.account.profile.premium_expires_at = new Date(Date.now() + 3000).toISOString();
   await launchPremium(device);
 
-  await waitFor(
-    () => expect(device.account.profile.premium_expires_at).toBe('2099-01-01T00:00:00.000Z'),
-    { timeout: 20_000 },
+  await waitFor(() =>
+    expect(device.account.profile.premium_expires_at).toBe('2099-01-01T00:00:00.000Z'),
   );
 });

@@ -1,19 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+import { enterText, pressAndSettle } from './interactions';
 import type { TestDevice } from './TestDevice';
-
-/** Presses a button, and waits for the validation and the requests that follow. */
-export async function pressAndSettle(device: TestDevice, name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await act(() => Promise.resolve(fireEvent.press(button)));
-  await device.waitUntilIdle();
-}
-
-export async function enterText(label: string, text: string) {
-  const field = await screen.findByLabelText(label);
-  await act(() => Promise.resolve(fireEvent.changeText(field, text)));
-}
 
 /** Starts on Welcome. */
 export async function requestLink(device: TestDevice, email: string) {
@@ -42,16 +31,4 @@ export async function openLink(device: TestDevice, url: string) {
   const [, listener] = jest.mocked(Linking.addEventListener).mock.lastCall!;
   act(() => listener({ url }));
   await device.waitUntilIdle();
-}
-
-export async function launchSettings(device: TestDevice) {
-  await device.launch();
-  await device.waitUntilIdle();
-  fireEvent.press(screen.getByLabelText('Settings'));
-  await device.waitUntilIdle();
-  return device;
-}
-
-export function findHeading(name: string | RegExp) {
-  return screen.findByRole('heading', { name });
 }
