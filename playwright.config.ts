@@ -43,6 +43,7 @@ export default defineConfig<PhoneOptions>({
   },
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts', use: { ...PHONES.large, colorScheme: 'dark' } },
+    { name: 'bench', testMatch: '*.bench.ts', timeout: 900_000, use: PHONES.large },
     ...(['dark', 'light'] as const).flatMap((colorScheme) =>
       Object.values(PHONES).map((phone) => ({
         name: `screenshots-${colorScheme}-${phone.viewport.width}`,
