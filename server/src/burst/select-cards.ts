@@ -26,7 +26,7 @@ const AUTHOR_DISCOUNT = 0.5;
 const RECENT_CARD_COUNT = 2;
 const MIN_SCORE = 1e-6;
 
-export interface CardRequest {
+interface CardRequest {
   catalog: CatalogIndex;
   reader: Reader;
   category: Category;

@@ -1,4 +1,4 @@
-/** The built-in `filter` grows its result step by step, which is ten times slower on a large catalog. */
+/** The built-in `filter` grows its result step by step, which is slow on a large catalog. */
 export function filterIndexes(
   indexes: Int32Array,
   predicate: (index: number) => boolean,

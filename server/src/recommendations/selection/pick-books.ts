@@ -15,7 +15,7 @@ import type { Reader } from './reader.js';
 import { explainPick, type Reason } from './reasons.js';
 import { applySlotRule, getSlotLabel, getSlotRule } from './slot-rules.js';
 
-export interface PickRequest {
+interface PickRequest {
   catalog: CatalogIndex;
   reader: Reader;
   vectors: TasteVectors;

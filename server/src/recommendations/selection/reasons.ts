@@ -20,7 +20,7 @@ export interface Reason {
   reason_emphasis: string | null;
 }
 
-export interface ReasonContext {
+interface ReasonContext {
   signals: readonly Signal[];
   weights: TasteWeights;
   /** Which category's records `weights` were summed from. */
