@@ -170,6 +170,7 @@ describe('with a set', () => {
   test('Undo returns a dismissed book to its slot', async () => {
     const device = await launchWithSet();
     pressByLabel('Dismiss Rebecca');
+    await screen.findByLabelText('Taste match: Emma');
     await device.waitUntilIdle();
 
     pressByLabel('Undo');
