@@ -6,17 +6,16 @@ import { Screen } from '@/components/Screen';
 import { useHeaderCollapse } from '@/components/useHeaderCollapse';
 import { SearchResults } from '@/features/search/SearchResults';
 import type { RootScreenProps } from '@/navigation/types';
+import { useCloseRoute } from '@/navigation/useCloseRoute';
 
-export function AuthorSearchScreen({
-  navigation,
-  route,
-}: RootScreenProps<'AuthorSearch'>): ReactElement {
+export function AuthorSearchScreen({ route }: RootScreenProps<'AuthorSearch'>): ReactElement {
+  const closeRoute = useCloseRoute();
   const { author } = route.params;
   const { bottom } = useSafeAreaInsets();
   const { isCollapsed, onScroll } = useHeaderCollapse();
   return (
     <Screen>
-      <NavigationBar title={author} isCollapsed={isCollapsed} onBack={() => navigation.goBack()} />
+      <NavigationBar title={author} isCollapsed={isCollapsed} onBack={closeRoute} />
       <SearchResults query={author} by="author" bottomInset={bottom} onScroll={onScroll} />
     </Screen>
   );

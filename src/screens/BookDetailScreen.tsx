@@ -17,12 +17,11 @@ import { BookLoadError } from '@/features/bookDetail/BookLoadError';
 import { formatBookShareText } from '@/features/sharing/shareText';
 import { useShare } from '@/features/sharing/useShare';
 import type { RootScreenProps } from '@/navigation/types';
+import { useCloseRoute } from '@/navigation/useCloseRoute';
 import { spacing } from '@/theme/tokens';
 
-export function BookDetailScreen({
-  navigation,
-  route,
-}: RootScreenProps<'BookDetail'>): ReactElement {
+export function BookDetailScreen({ route }: RootScreenProps<'BookDetail'>): ReactElement {
+  const closeRoute = useCloseRoute();
   const { bookId } = route.params;
   const { book, query } = useBook(bookId);
   const similarBooks = useSimilarBooks(bookId);
@@ -43,7 +42,7 @@ export function BookDetailScreen({
         isOverlay
         isCollapsed={isCollapsed}
         title={book?.title}
-        onBack={() => navigation.goBack()}
+        onBack={closeRoute}
         trailing={
           book && (
             <IconButton

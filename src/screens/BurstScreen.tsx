@@ -15,10 +15,12 @@ import { BurstOutcome } from '@/features/burst/BurstOutcome';
 import { BurstProgress } from '@/features/burst/BurstProgress';
 import { useBurst } from '@/features/burst/useBurst';
 import type { RootScreenProps } from '@/navigation/types';
+import { useCloseRoute } from '@/navigation/useCloseRoute';
 import { spacing } from '@/theme/tokens';
 import { fontScaleLimits } from '@/theme/typography';
 
 export function BurstScreen({ navigation, route }: RootScreenProps<'Burst'>): ReactElement {
+  const closeRoute = useCloseRoute();
   const profile = useProfile();
   const burst = useBurst(route.params?.category ?? profile?.default_category ?? 'fiction');
   const { status, cards, results, category, canFinish } = burst;
@@ -46,7 +48,7 @@ export function BurstScreen({ navigation, route }: RootScreenProps<'Burst'>): Re
             size="small"
             variant={canFinish ? 'primary' : 'secondary'}
             label={canFinish ? 'Finish' : 'Close'}
-            onPress={canFinish ? finishBurst : navigation.goBack}
+            onPress={canFinish ? finishBurst : closeRoute}
             maxFontSizeMultiplier={fontScaleLimits.compact}
             style={styles.exit}
           />

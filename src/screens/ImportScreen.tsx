@@ -8,8 +8,10 @@ import { ImportProgress } from '@/features/import/ImportProgress';
 import { ImportResult } from '@/features/import/ImportResult';
 import { useImportFlow } from '@/features/import/useImportFlow';
 import type { RootScreenProps } from '@/navigation/types';
+import { useCloseRoute } from '@/navigation/useCloseRoute';
 
 export function ImportScreen({ navigation }: RootScreenProps<'Import'>): ReactElement {
+  const closeRoute = useCloseRoute();
   const { state, isChoosingFile, chooseFile } = useImportFlow();
 
   function renderStep(): ReactElement {
@@ -37,7 +39,7 @@ export function ImportScreen({ navigation }: RootScreenProps<'Import'>): ReactEl
 
   return (
     <Screen>
-      <NavigationBar title="Import" onBack={() => navigation.goBack()} />
+      <NavigationBar title="Import" onBack={closeRoute} />
       {renderStep()}
     </Screen>
   );

@@ -16,12 +16,13 @@ import { PurchaseControls } from '@/features/premium/PurchaseControls';
 import { SubscriptionTerms } from '@/features/premium/SubscriptionTerms';
 import { usePaywall } from '@/features/premium/usePaywall';
 import { usePremiumProduct } from '@/features/premium/usePremium';
-import type { RootScreenProps } from '@/navigation/types';
+import { useCloseRoute } from '@/navigation/useCloseRoute';
 import { useTheme } from '@/theme/ThemeProvider';
 import { spacing } from '@/theme/tokens';
 import { fontScaleLimits } from '@/theme/typography';
 
-export function PaywallScreen({ navigation }: RootScreenProps<'Paywall'>): ReactElement {
+export function PaywallScreen(): ReactElement {
+  const closeRoute = useCloseRoute();
   const { colors } = useTheme();
   const { isCollapsed, onScroll } = useHeaderCollapse();
   const productQuery = usePremiumProduct();
@@ -47,9 +48,7 @@ export function PaywallScreen({ navigation }: RootScreenProps<'Paywall'>): React
           />
         }
         isCollapsed={isCollapsed}
-        leading={
-          <IconButton icon={X} accessibilityLabel="Close" onPress={() => navigation.goBack()} />
-        }
+        leading={<IconButton icon={X} accessibilityLabel="Close" onPress={closeRoute} />}
       />
       <ScreenScrollView onScroll={onScroll} contentContainerStyle={styles.content}>
         <PremiumPitch />

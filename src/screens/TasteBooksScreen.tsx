@@ -6,18 +6,17 @@ import { useHeaderCollapse } from '@/components/useHeaderCollapse';
 import { TasteBookList } from '@/features/taste/TasteBookList';
 import { TASTE_HERO_HEIGHT } from '@/features/taste/TasteHero';
 import type { RootScreenProps } from '@/navigation/types';
+import { useCloseRoute } from '@/navigation/useCloseRoute';
 
-export function TasteBooksScreen({
-  navigation,
-  route,
-}: RootScreenProps<'TasteBooks'>): ReactElement {
+export function TasteBooksScreen({ route }: RootScreenProps<'TasteBooks'>): ReactElement {
+  const closeRoute = useCloseRoute();
   const { isCollapsed, onScroll } = useHeaderCollapse(TASTE_HERO_HEIGHT);
   return (
     <Screen>
       <NavigationBar
         title={isCollapsed ? route.params.name : undefined}
         isCollapsed={isCollapsed}
-        onBack={() => navigation.goBack()}
+        onBack={closeRoute}
       />
       <TasteBookList tasteKey={route.params} onScroll={onScroll} />
     </Screen>

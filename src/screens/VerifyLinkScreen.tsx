@@ -7,11 +7,10 @@ import { SignInProgress } from '@/features/auth/SignInProgress';
 import { SwitchAccountPrompt } from '@/features/auth/SwitchAccountPrompt';
 import { useLinkSignIn } from '@/features/auth/useLinkSignIn';
 import type { RootScreenProps } from '@/navigation/types';
+import { useCloseRoute } from '@/navigation/useCloseRoute';
 
-export function VerifyLinkScreen({
-  navigation,
-  route,
-}: RootScreenProps<'VerifyLink'>): ReactElement {
+export function VerifyLinkScreen({ route }: RootScreenProps<'VerifyLink'>): ReactElement {
+  const closeRoute = useCloseRoute();
   const signIn = useLinkSignIn(route.params?.token ?? '');
   switch (signIn.status) {
     case 'verifying':
@@ -22,7 +21,7 @@ export function VerifyLinkScreen({
       return (
         <AuthLayout title="That link didn't work." message="You're still signed in.">
           <InlineAlert message={signIn.message} />
-          <Button size="large" label="Continue" onPress={() => navigation.goBack()} />
+          <Button size="large" label="Continue" onPress={closeRoute} />
         </AuthLayout>
       );
   }

@@ -1,9 +1,18 @@
 import { expect, type Page } from '@playwright/test';
 
 import { test } from './support/fixtures';
+import { createLiteraryReader } from './support/literaryReader';
 import { setBillingOutcome, stallProductRequest } from './support/platformControls';
 import { createEmailAddress, createReader, openApp, openSignInLink } from './support/readers';
 import { createReaderWithPassword, requestLink, submitPassword } from './support/signIn';
+
+// The four projects share one database, so each needs an address of its own.
+const SETTINGS_ADDRESSES: Record<string, string> = {
+  'screenshots-dark-390': 'night.owl@example.com',
+  'screenshots-dark-320': 'owl@example.com',
+  'screenshots-light-390': 'bookworm@example.com',
+  'screenshots-light-320': 'lark@example.com',
+};
 
 function pressButton(page: Page, name: string) {
   return page.getByRole('button', { name, exact: true }).click();
@@ -89,8 +98,8 @@ test('password change', async ({ page, saveScreenshot }) => {
   await saveScreenshot('password-inbox');
 });
 
-test('settings and confirmations', async ({ page, saveScreenshot }) => {
-  await openApp(page, await createReader({ lovedBookCount: 5 }));
+test('settings and confirmations', async ({ page, saveScreenshot }, { project }) => {
+  await openApp(page, await createLiteraryReader(SETTINGS_ADDRESSES[project.name]));
   await openSettings(page);
   await waitForText(page, '5 books read');
   await saveScreenshot('settings');

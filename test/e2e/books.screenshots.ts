@@ -4,13 +4,14 @@ import type { Book } from '@/api/generated/schema';
 
 import { getButton, getSearchField, openBook, searchBooks } from './support/bookScreens';
 import { test } from './support/fixtures';
-import { createReader, openApp } from './support/readers';
+import { createLiteraryReader } from './support/literaryReader';
+import { openApp } from './support/readers';
 
 const SEARCH_ROUTE = '**/api/books/search?*';
 const SERVER_ERROR = { status: 500, json: { code: 'internal_error', message: 'Internal error' } };
 
 async function openAppAsReader(page: Page) {
-  const reader = await createReader({ lovedBookCount: 5 });
+  const reader = await createLiteraryReader();
   await reader.api.put('/history/rebecca-du-maurier', {
     kind: 'loved',
     source: 'detail',

@@ -50,8 +50,8 @@ export function getCoverPalette(book: CoverBook): CoverPalette {
 function getCoverPattern(book: CoverBook): CoverPatternName {
   const { series_name: seriesName } = book;
   const patterns = seriesName ? SERIES_PATTERNS : getCoverOptions(book.categories).patterns;
-  const random = createRandom(`pattern:${seriesName || getCoverSeed(book)}`);
-  return findKeywordPattern(seriesName || book.title) ?? random.pickItem(patterns);
+  const random = createRandom(`pattern:${seriesName ?? getCoverSeed(book)}`);
+  return findKeywordPattern(seriesName ?? book.title) ?? random.pickItem(patterns);
 }
 
 export function getCoverDesign(book: CoverBook): CoverDesign {

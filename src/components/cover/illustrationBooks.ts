@@ -23,7 +23,6 @@ export const ILLUSTRATION_BOOKS = {
   }),
   hamnet: createBook('Hamnet', "Maggie O'Farrell", 'Historical fiction'),
   james: createBook('James', 'Percival Everett', 'Historical fiction'),
-  klaraAndTheSun: createBook('Klara and the Sun', 'Kazuo Ishiguro', 'Literary fiction'),
   leftHandOfDarkness: createBook(
     'The Left Hand of Darkness',
     'Ursula K. Le Guin',
@@ -31,11 +30,6 @@ export const ILLUSTRATION_BOOKS = {
   ),
   madameBovary: createBook('Madame Bovary', 'Gustave Flaubert', 'Classics'),
   mobyDick: createBook('Moby-Dick', 'Herman Melville', 'Classics'),
-  murderOfRogerAckroyd: createBook(
-    'The Murder of Roger Ackroyd',
-    'Agatha Christie',
-    'Classic whodunit',
-  ),
   nightCircus: createBook('The Night Circus', 'Erin Morgenstern', 'Fantasy'),
   normalPeople: createBook('Normal People', 'Sally Rooney', 'Literary fiction'),
   norwegianWood: createBook('Norwegian Wood', 'Haruki Murakami', 'Literary fiction'),

@@ -76,7 +76,7 @@ function AuthorLink({ author }: { author: string }): ReactElement {
     <Pressable
       role="link"
       aria-label={`Books by ${author}`}
-      onPress={() => navigation.push('AuthorSearch', { author })}
+      onPress={() => navigation.isFocused() && navigation.push('AuthorSearch', { author })}
       style={({ pressed }) => [styles.author, pressed && styles.pressed]}
     >
       <Text variant="bodyMedium" color="accentText" style={styles.authorName}>

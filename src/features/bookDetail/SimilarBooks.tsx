@@ -45,7 +45,9 @@ export function SimilarBooks({ bookId }: { bookId: string }): ReactElement | nul
             key={book.id}
             role="button"
             aria-label={`${book.title} by ${formatAuthors(book.authors)}`}
-            onPress={() => navigation.push('BookDetail', { bookId: book.id })}
+            onPress={() =>
+              navigation.isFocused() && navigation.push('BookDetail', { bookId: book.id })
+            }
             style={({ pressed }) => [styles.book, { width: coverWidth }, pressed && styles.pressed]}
           >
             <Cover book={book} width={coverWidth} />

@@ -31,6 +31,8 @@ export const SearchResultRow = memo(function SearchResultRow({
   const hasLargeText = useHasLargeText();
 
   function openRoute(name: 'BookDetail' | 'MarkRead'): void {
+    // The second tap of a double tap would push the route again.
+    if (!navigation.isFocused()) return;
     Keyboard.dismiss();
     onSelect?.();
     navigation.push(name, { bookId: book.id });

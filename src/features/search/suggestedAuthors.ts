@@ -13,11 +13,11 @@ export interface AuthorSuggestion {
 
 const DEFAULT_BOOKS = [
   BOOKS.beloved,
-  BOOKS.leftHandOfDarkness,
+  BOOKS.rebecca,
   BOOKS.emma,
-  BOOKS.murderOfRogerAckroyd,
-  BOOKS.klaraAndTheSun,
+  BOOKS.leftHandOfDarkness,
   BOOKS.walkInTheWoods,
+  BOOKS.hamnet,
 ];
 
 function isFavorite({ book, record }: ListItem<'history'>): boolean {

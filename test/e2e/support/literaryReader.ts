@@ -2,9 +2,9 @@ import { createReader } from './readers';
 
 const LOVED_BOOK_IDS = [
   'jane-eyre-bronte',
-  'the-remains-of-the-day-ishiguro',
+  'atonement-mcewan',
   'hamnet-ofarrell',
-  'the-secret-history-tartt',
+  'wuthering-heights-bronte',
   'rebecca-du-maurier',
 ];
 
