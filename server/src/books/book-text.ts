@@ -56,10 +56,14 @@ export function splitSubtitle(title: string): { mainTitle: string; isDerivedWork
   };
 }
 
+/** Removes a leading lowercase article. */
+export function removeArticle(text: string): string {
+  return text.replace(/^(the|an|a) /, '');
+}
+
 /** Returns a key that ignores case, accents, punctuation, spacing and a leading article. */
 export function getTitleKey(title: string): string {
-  return normalizeText(title)
-    .replace(/^(the|an|a) /, '')
+  return removeArticle(normalizeText(title))
     .replace(/\bvol(ume)? 0?/, 'vol')
     .replaceAll(' ', '');
 }

@@ -1,28 +1,29 @@
-// The controlled vocabulary. Each subject maps to the noun phrase that recommendation reasons use.
+// The controlled vocabulary. Each subject maps to the phrase that recommendation reasons use.
+// A genre's phrase must also be true of a story collection or a play, so few say "novel".
 
 const FICTION_GENRE_PHRASES = {
-  'Literary fiction': 'a literary novel',
+  'Literary fiction': 'a work of literary fiction',
   Classics: 'a classic',
-  'Contemporary fiction': 'a contemporary novel',
-  'Historical fiction': 'a historical novel',
+  'Contemporary fiction': 'a work of contemporary fiction',
+  'Historical fiction': 'a work of historical fiction',
   'Family saga': 'a family saga',
   'Family drama': 'a family drama',
   'Short stories': 'a story collection',
-  'Magical realism': 'a magical realist novel',
-  'Experimental fiction': 'an experimental novel',
-  'Philosophical fiction': 'a philosophical novel',
-  'Psychological fiction': 'a psychological novel',
-  'Political fiction': 'a political novel',
+  'Magical realism': 'a work of magical realism',
+  'Experimental fiction': 'a work of experimental fiction',
+  'Philosophical fiction': 'a work of philosophical fiction',
+  'Psychological fiction': 'a work of psychological fiction',
+  'Political fiction': 'a work of political fiction',
   Satire: 'a satire',
-  'Comic fiction': 'a comic novel',
+  'Comic fiction': 'a work of comic fiction',
   'Comedy of manners': 'a comedy of manners',
-  'Uplifting fiction': 'an uplifting novel',
+  'Uplifting fiction': 'an uplifting book',
   'Campus novel': 'a campus novel',
-  'War fiction': 'a war novel',
+  'War fiction': 'a work of war fiction',
   Western: 'a western',
-  'Southern fiction': 'a novel of the American South',
+  'Southern fiction': 'a work of Southern fiction',
   Adventure: 'an adventure story',
-  'Christian fiction': 'a Christian novel',
+  'Christian fiction': 'a work of Christian fiction',
   Mystery: 'a mystery',
   'Detective fiction': 'a detective story',
   'Classic whodunit': 'a classic whodunit',
@@ -30,19 +31,19 @@ const FICTION_GENRE_PHRASES = {
   'Historical mystery': 'a historical mystery',
   'Gothic mystery': 'a gothic mystery',
   'Police procedural': 'a police procedural',
-  'Crime fiction': 'a crime novel',
+  'Crime fiction': 'a work of crime fiction',
   Noir: 'a noir',
   'Nordic noir': 'a Nordic noir',
   Thriller: 'a thriller',
   'Psychological thriller': 'a psychological thriller',
   'Legal thriller': 'a legal thriller',
-  'Spy fiction': 'a spy novel',
+  'Spy fiction': 'a work of spy fiction',
   'Action thriller': 'an action thriller',
   'Techno-thriller': 'a techno-thriller',
   'Conspiracy thriller': 'a conspiracy thriller',
   Heist: 'a heist story',
   Horror: 'a horror story',
-  'Gothic fiction': 'a gothic novel',
+  'Gothic fiction': 'a work of gothic fiction',
   'Ghost story': 'a ghost story',
   'Supernatural horror': 'a supernatural horror story',
   Vampires: 'a vampire story',
@@ -59,25 +60,25 @@ const FICTION_GENRE_PHRASES = {
   Dragons: 'a dragon story',
   'Myth retelling': 'a myth retelling',
   'Fairy tale': 'a fairy tale',
-  'Science fiction': 'a science fiction story',
+  'Science fiction': 'a work of science fiction',
   'Space opera': 'a space opera',
-  'Hard science fiction': 'a hard science fiction novel',
-  'Military science fiction': 'a military science fiction novel',
-  Cyberpunk: 'a cyberpunk novel',
+  'Hard science fiction': 'a work of hard science fiction',
+  'Military science fiction': 'a work of military science fiction',
+  Cyberpunk: 'a work of cyberpunk',
   'First contact': 'a first contact story',
   'Time travel': 'a time travel story',
   'Alternate history': 'an alternate history',
   Dystopia: 'a dystopia',
-  'Post-apocalyptic': 'a post-apocalyptic novel',
-  'Speculative fiction': 'a speculative novel',
+  'Post-apocalyptic': 'a post-apocalyptic story',
+  'Speculative fiction': 'a work of speculative fiction',
   Romance: 'a romance',
   'Love story': 'a love story',
   'Contemporary romance': 'a contemporary romance',
   'Romantic comedy': 'a romantic comedy',
   'Historical romance': 'a historical romance',
   'Paranormal romance': 'a paranormal romance',
-  'Young adult': 'a young adult novel',
-  "Children's fiction": "a children's story",
+  'Young adult': 'a young adult book',
+  "Children's fiction": "a children's book",
   'Picture book': 'a picture book',
   'Graphic novel': 'a graphic novel',
 };
@@ -90,7 +91,7 @@ const NONFICTION_GENRE_PHRASES = {
   Essays: 'an essay collection',
   Journalism: 'a work of reporting',
   'True crime': 'a true crime story',
-  History: 'a history',
+  History: 'a history book',
   'World history': 'a world history',
   'American history': 'a book on American history',
   'European history': 'a book on European history',
@@ -120,66 +121,80 @@ const NONFICTION_GENRE_PHRASES = {
   'Writing and creativity': 'a book on creativity',
 };
 
+// Forms that fiction and non-fiction share.
+const FORM_PHRASES = { Poetry: 'a book of poetry', Drama: 'a play' };
+
+// A theme or setting need not be what a book is about, so its phrase claims no more than a link.
 const THEME_PHRASES = {
-  'Coming of age': 'a coming-of-age story',
-  Family: 'a book about family',
-  Friendship: 'a book about friendship',
-  Marriage: 'a book about marriage',
-  Grief: 'a book about grief',
-  'Mental health': 'a book about mental health',
-  Race: 'a book about race',
-  Class: 'a book about class',
-  Feminism: 'a feminist book',
-  'LGBTQ+': 'an LGBTQ+ story',
-  Migration: 'a story of migration',
-  Colonialism: 'a book about colonialism',
-  Slavery: 'a book about slavery',
-  Justice: 'a book about justice',
-  Faith: 'a book about faith',
-  Survival: 'a survival story',
-  'Small town': 'a small-town story',
-  'The sea': 'a book about the sea',
-  Animals: 'a book about animals',
-  Environment: 'a book about the environment',
-  Medicine: 'a book about medicine',
-  Technology: 'a book about technology',
-  'Artificial intelligence': 'a book about artificial intelligence',
-  Art: 'a book about art',
-  Music: 'a book about music',
-  Food: 'a book about food',
-  Sport: 'a book about sport',
-  'Books and reading': 'a book about books',
-  Humor: 'a funny book',
-  Poetry: 'a book of poetry',
-  Drama: 'a play',
-  'Ancient world': 'a book about the ancient world',
-  'Middle Ages': 'a book about the Middle Ages',
-  'Royal courts': 'a story of royal courts',
-  'Victorian era': 'a Victorian story',
-  'World War I': 'a book about World War I',
-  'World War II': 'a book about World War II',
-  Holocaust: 'a book about the Holocaust',
-  'Cold War': 'a Cold War story',
-  Africa: 'a book about Africa',
-  'East Asia': 'a book about East Asia',
-  'South Asia': 'a book about South Asia',
-  'Middle East': 'a book about the Middle East',
-  'Latin America': 'a book about Latin America',
-  Russia: 'a book about Russia',
-  Ireland: 'a book about Ireland',
-  'In translation': 'a book in translation',
+  'Coming of age': 'touches on growing up',
+  Family: 'touches on family',
+  Friendship: 'touches on friendship',
+  Marriage: 'touches on marriage',
+  Grief: 'touches on grief',
+  'Mental health': 'touches on mental health',
+  Race: 'touches on race',
+  Class: 'touches on social class',
+  Feminism: 'touches on feminism',
+  'LGBTQ+': 'touches on LGBTQ+ lives',
+  Migration: 'touches on migration',
+  Colonialism: 'touches on colonialism',
+  Slavery: 'touches on slavery',
+  Justice: 'touches on justice',
+  Faith: 'touches on faith',
+  Survival: 'touches on survival',
+  'Small town': 'takes you to a small town',
+  'The sea': 'takes you to sea',
+  Animals: 'features animals',
+  Environment: 'touches on the environment',
+  Medicine: 'touches on medicine',
+  Technology: 'touches on technology',
+  'Artificial intelligence': 'touches on artificial intelligence',
+  Art: 'touches on art',
+  Music: 'touches on music',
+  Food: 'touches on food',
+  Sport: 'touches on sport',
+  'Books and reading': 'touches on books and reading',
+  Humor: 'has a sense of humor',
+  'Ancient world': 'takes you to the ancient world',
+  'Middle Ages': 'takes you to the Middle Ages',
+  'Royal courts': 'takes you to a royal court',
+  'Victorian era': 'takes you to the Victorian era',
+  'World War I': 'touches on World War I',
+  'World War II': 'touches on World War II',
+  Holocaust: 'touches on the Holocaust',
+  'Cold War': 'touches on the Cold War',
+  Africa: 'takes you to Africa',
+  'East Asia': 'takes you to East Asia',
+  'South Asia': 'takes you to South Asia',
+  'Middle East': 'takes you to the Middle East',
+  'Latin America': 'takes you to Latin America',
+  Russia: 'takes you to Russia',
+  Ireland: 'takes you to Ireland',
+  'In translation': 'is a translation',
 };
 
-export const SUBJECT_PHRASES = {
-  ...FICTION_GENRE_PHRASES,
-  ...NONFICTION_GENRE_PHRASES,
-  ...THEME_PHRASES,
-};
+const GENRE_PHRASES = { ...FICTION_GENRE_PHRASES, ...NONFICTION_GENRE_PHRASES, ...FORM_PHRASES };
 
-export type Subject = keyof typeof SUBJECT_PHRASES;
+export type Subject = keyof typeof GENRE_PHRASES | keyof typeof THEME_PHRASES;
+
+const SUBJECT_PHRASES = new Map(Object.entries({ ...GENRE_PHRASES, ...THEME_PHRASES }));
+const YOUNG_READER_GENRES = new Set(['Young adult', "Children's fiction", 'Picture book']);
+
+/** Returns a verb phrase for a theme, and a noun phrase for any other subject. */
+export function getSubjectPhrase(subject: string): string {
+  return SUBJECT_PHRASES.get(subject) ?? `a book filed under ${subject}`;
+}
 
 export function isSubject(category: string): category is Subject {
-  return Object.hasOwn(SUBJECT_PHRASES, category);
+  return SUBJECT_PHRASES.has(category);
+}
+
+export function isTheme(category: string): boolean {
+  return Object.hasOwn(THEME_PHRASES, category);
+}
+
+export function isForYoungReaders(categories: readonly string[]): boolean {
+  return categories.some((category) => YOUNG_READER_GENRES.has(category));
 }
 
 export function isFictionGenre(category: string): boolean {

@@ -47,6 +47,27 @@ describe('taste reason', () => {
     expect(explain('taste', GOTHIC, { Emma: 'loved' })?.reason).toBe('Because you loved a classic');
   });
 
+  it('names the link if the books share only a theme', () => {
+    const book = { id: 'pick', categories: ['Marriage', 'Western'] };
+
+    expect(explain('taste', book, { Rebecca: 'loved' })).toMatchObject({
+      reason: 'Like Rebecca, it touches on marriage',
+      reason_emphasis: 'Rebecca',
+    });
+  });
+
+  it('does not call a story collection a novel', () => {
+    const book = { id: 'pick', categories: ['War fiction', 'Short stories'] };
+
+    expect(explain('taste', book, { Rebecca: 'loved' })?.reason).toBe(
+      'Something different: a work of war fiction',
+    );
+  });
+
+  it('claims no difference from an empty taste profile', () => {
+    expect(explain('taste', GOTHIC, {})?.reason).toBe('To start with: a gothic mystery');
+  });
+
   it.each([['dismissed'], [1]] as const)('claims no link to a disliked book: %s', (record) => {
     expect(explain('taste', GOTHIC, { Rebecca: record })?.reason).toBe(
       'Something different: a gothic mystery',
@@ -58,6 +79,20 @@ describe('popular reason', () => {
   it('names the most specific subject that the reader likes', () => {
     expect(explain('popular', GOTHIC, { Rebecca: 'loved' })?.reason).toBe(
       'A much-read gothic mystery',
+    );
+  });
+
+  it('prefers a shared genre to a shared theme', () => {
+    const book = { id: 'pick', categories: ['Marriage', 'Classics'] };
+
+    expect(explain('popular', book, { Rebecca: 'loved' })?.reason).toBe('A much-read classic');
+  });
+
+  it("gives the book's own genre beside a shared theme", () => {
+    const book = { id: 'pick', categories: ['Western', 'Marriage'] };
+
+    expect(explain('popular', book, { Rebecca: 'loved' })?.reason).toBe(
+      'A much-read western that touches on marriage',
     );
   });
 

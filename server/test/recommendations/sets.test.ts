@@ -78,7 +78,7 @@ describe('POST /sets', () => {
 
     expect((await createSet(reader)).items[0]).toMatchObject({
       score: 0,
-      reason: 'Something different: a fantasy',
+      reason: 'To start with: a fantasy',
       book: { id: 'novel-2' },
     });
   });

@@ -38,6 +38,16 @@ describe('selectSimilarBooks', () => {
     ]);
   });
 
+  it("ranks a children's book below an adult book that is less alike", () => {
+    const ids = listSimilarIds([
+      SOURCE,
+      { id: 'children', categories: [...SOURCE.categories, "Children's fiction"] },
+      { id: 'adult', categories: [...SOURCE.categories, 'Heist', 'Art'] },
+    ]);
+
+    expect(ids).toEqual(['adult', 'children']);
+  });
+
   it('offers the next volume, and no later one', () => {
     const volumes = ['source', 'second', 'third'].map((id, index) => ({
       id,

@@ -1,5 +1,6 @@
 // LIKE patterns over stored keys such as "| the hobbit | hobbit |", whose format is defined in
 // migrations/0003_create_search_functions.sql.
+import { removeArticle } from '../book-text.js';
 import type { SearchQuery } from '../books.schemas.js';
 
 /** Added to the natural logarithm of a book's ratings count if its key matches `pattern`. */
@@ -62,10 +63,6 @@ export function getTranspositionPatterns(key: string): string[] {
 /** A typo spoils a smaller share of a long key's trigrams, and a higher threshold is faster. */
 export function getMinSimilarity(key: string): number {
   return Math.min(Math.max(key.length * 0.035, 0.4), 0.6);
-}
-
-function removeArticle(key: string): string {
-  return key.replace(/^(the|an|a) /, '');
 }
 
 function escapeLike(text: string): string {

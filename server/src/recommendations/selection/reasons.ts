@@ -1,4 +1,5 @@
-import { isSubject, SUBJECT_PHRASES } from '../../books/subjects.js';
+import { removeArticle } from '../../books/book-text.js';
+import { getSubjectPhrase, isTheme } from '../../books/subjects.js';
 import {
   AUTHOR_KEY_PREFIX,
   SUBJECT_KEY_PREFIX,
@@ -12,7 +13,7 @@ import { findHighest } from './ranking.js';
 import type { Signal } from './reader.js';
 
 // Reached by a shared series or specific subjects, but not by broad subjects alone.
-const MIN_CONVINCING_SIMILARITY = 0.5;
+const MIN_CONVINCING_SIMILARITY = 0.55;
 const MIN_MUCH_READ_RATINGS = 1000;
 
 export interface Reason {
@@ -64,10 +65,13 @@ function explainAcclaim(book: IndexedBook): Reason {
 }
 
 function explainPopularity(book: IndexedBook, context: ReasonContext): Reason {
-  const subject = findLikedSubject(book, context) ?? book.subjects[0];
-  return subject === undefined
-    ? { reason: 'A much-read book', reason_emphasis: null }
-    : formatReason('A much-read ', getSubjectPhrase(subject).replace(/^an? /, ''));
+  const subject = findLikedSubject(book, context);
+  if (subject !== undefined && isTheme(subject)) {
+    const prefix = `A much-read ${removeArticle(describeBook(book))} that `;
+    return formatReason(prefix, getSubjectPhrase(subject));
+  }
+  const phrase = subject === undefined ? describeBook(book) : getSubjectPhrase(subject);
+  return formatReason('A much-read ', removeArticle(phrase));
 }
 
 /** Finds the reader's book whose co-occurrence with `book` raised its likelihood the most. */
@@ -85,9 +89,14 @@ function findSimilarSignal(book: IndexedBook, context: ReasonContext): Signal | 
     .map((signal) => ({ signal, similarity: getContentSimilarity(book, signal.book) }))
     .filter(
       ({ signal, similarity }) =>
-        similarity >= MIN_CONVINCING_SIMILARITY || hasSharedAuthor(book, signal.book),
+        hasSharedAuthor(book, signal.book) ||
+        (similarity >= MIN_CONVINCING_SIMILARITY && hasSharedGenre(book, signal.book)),
     );
   return findHighest(links, ({ signal, similarity }) => signal.weight * similarity ** 2)?.signal;
+}
+
+function hasSharedGenre(left: IndexedBook, right: IndexedBook): boolean {
+  return left.subjects.some((subject) => !isTheme(subject) && right.subjects.includes(subject));
 }
 
 function listLikedSignals({ signals, areWeightsFiction }: ReasonContext): Signal[] {
@@ -101,31 +110,43 @@ function explainByWeights(book: IndexedBook, context: ReasonContext): Reason {
   }
   const subject = findLikedSubject(book, context);
   if (subject === undefined) {
-    const [firstSubject] = book.subjects;
-    return firstSubject === undefined
-      ? { reason: 'Something different to try', reason_emphasis: null }
-      : formatReason('Something different: ', getSubjectPhrase(firstSubject));
+    const hasTaste = Object.keys(context.weights).length > 0;
+    return formatReason(hasTaste ? 'Something different: ' : 'To start with: ', describeBook(book));
   }
-  const signals = listLikedSignals(context).filter((signal) =>
-    signal.book.subjects.includes(subject),
-  );
-  const kind = findHighest(signals, (signal) => signal.weight)?.kind;
-  return formatReason(
-    kind ? `Because you ${kind} ` : 'For your taste: ',
-    getSubjectPhrase(subject),
-  );
+  return explainBySubject(book, subject, context);
 }
 
-/** Returns the subject that best describes `book` among those that raised its score. */
+function explainBySubject(book: IndexedBook, subject: string, context: ReasonContext): Reason {
+  const phrase = getSubjectPhrase(subject);
+  // There is no source if the subject's records are older than the recent signals.
+  const source = findHighest(
+    listLikedSignals(context).filter((signal) => signal.book.subjects.includes(subject)),
+    (signal) => signal.weight + getContentSimilarity(book, signal.book),
+  );
+  if (!isTheme(subject)) {
+    return formatReason(source ? `Because you ${source.kind} ` : 'For your taste: ', phrase);
+  }
+  return source
+    ? formatReason('Like ', source.book.title, `, it ${phrase}`)
+    : formatReason('For your taste: a book that ', phrase);
+}
+
+/** Of the subjects that raised the score of `book`, returns its main genre, or else its main theme. */
 function findLikedSubject(book: IndexedBook, { weights }: ReasonContext): string | undefined {
+  const subjects = book.subjects.filter(
+    (subject) => (weights[SUBJECT_KEY_PREFIX + subject] ?? 0) > 0,
+  );
+  const genres = subjects.filter((subject) => !isTheme(subject));
   return findHighest(
-    book.subjects.filter((subject) => (weights[SUBJECT_KEY_PREFIX + subject] ?? 0) > 0),
+    genres.length > 0 ? genres : subjects,
     (subject) => book.saliences[book.subjects.indexOf(subject)] ?? 0,
   );
 }
 
-function getSubjectPhrase(subject: string): string {
-  return isSubject(subject) ? SUBJECT_PHRASES[subject] : `a book filed under ${subject}`;
+/** Returns the noun phrase of the first genre of `book`. */
+function describeBook(book: IndexedBook): string {
+  const genre = book.subjects.find((subject) => !isTheme(subject));
+  return genre === undefined ? 'a book' : getSubjectPhrase(genre);
 }
 
 function formatReason(prefix: string, emphasis: string, suffix = ''): Reason {

@@ -1,3 +1,4 @@
+import { isForYoungReaders } from '../../books/subjects.js';
 import { getTasteKeys } from '../../taste/taste-weights.js';
 import {
   type CatalogIndex,
@@ -20,6 +21,9 @@ const POPULARITY_FACTOR = 0.025;
 const ERA_FACTOR = 0.05;
 const ERA_YEARS = 15;
 const COOCCURRENCE_FACTOR = 1.5;
+
+// A children's book and an adult one can share a genre, and still have few readers in common.
+const OTHER_AUDIENCE_PENALTY = 0.25;
 
 /** Returns the books to read after `book`, best first. */
 export function selectSimilarBooks(catalog: CatalogIndex, book: IndexedBook): IndexedBook[] {
@@ -68,8 +72,10 @@ function scoreByContent(book: IndexedBook, other: IndexedBook): number {
     book.published_year === null || other.published_year === null
       ? ERA_YEARS
       : Math.abs(book.published_year - other.published_year);
+  const isOtherAudience = isForYoungReaders(book.subjects) !== isForYoungReaders(other.subjects);
   return (
-    getContentSimilarity(book, other) +
+    getContentSimilarity(book, other) -
+    (isOtherAudience ? OTHER_AUDIENCE_PENALTY : 0) +
     POPULARITY_FACTOR * Math.log1p(other.ratings_count ?? 0) -
     ERA_FACTOR * Math.log1p(yearGap / ERA_YEARS)
   );
