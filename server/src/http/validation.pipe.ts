@@ -7,7 +7,14 @@ import { ApiError } from './api-error.js';
 export class ValidationPipe extends StandardSchemaValidationPipe {
   constructor() {
     super({
-      exceptionFactory: (issues) => createInputError(this.formatIssueMessages(issues).join('; ')),
+      exceptionFactory: (issues) => {
+        // Only a body can be invalid as a whole, and such an issue has no path.
+        const namedIssues = issues.map(({ message, path }) => ({
+          message,
+          path: path?.length ? path : ['body'],
+        }));
+        return createInputError(this.formatIssueMessages(namedIssues).join('; '));
+      },
     });
   }
 }

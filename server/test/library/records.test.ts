@@ -69,6 +69,14 @@ describe('history', () => {
     expect(body).toEqual({ code: 'invalid_input', message: expect.stringMatching(/^rating: /) });
   });
 
+  it('names the body if it is missing', async () => {
+    const { api } = await createReader();
+
+    const { body } = await api.put('/history/a').expect(400);
+
+    expect(body.message).toBe('body: Invalid input: expected object, received undefined');
+  });
+
   it.each(['2999-01-01', '2023-02-29', '0000-01-01'])(
     'rejects the finish date %s',
     async (date) => {
