@@ -9,6 +9,6 @@ import { SearchService } from './search/search.service.js';
 @Module({
   controllers: [BooksController],
   providers: [BooksService, BooksRepository, SearchService, SearchRepository],
-  exports: [BooksService],
+  exports: [BooksService, BooksRepository],
 })
 export class BooksModule {}

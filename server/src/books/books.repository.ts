@@ -3,6 +3,7 @@ import { and, eq, sql } from 'drizzle-orm';
 
 import { Database } from '../database/database.js';
 import { prepareQuery } from '../database/prepare-query.js';
+import { splitBatches } from '../database/split-batches.js';
 import { type BookRow, books } from '../database/tables/books.js';
 import { isVisibleTo } from './book-visibility.js';
 
@@ -18,6 +19,13 @@ const getVisibleBookQuery = prepareQuery((client) =>
     .where(and(eq(books.id, sql.placeholder('id')), isVisibleTo(sql.placeholder('userId')))),
 );
 
+const getBooksQuery = prepareQuery((client) =>
+  client
+    .select()
+    .from(books)
+    .where(sql`${books.id} = ANY(${sql.placeholder('ids')})`),
+);
+
 @Injectable()
 export class BooksRepository {
   constructor(private readonly database: Database) {}
@@ -27,14 +35,19 @@ export class BooksRepository {
     return book;
   }
 
+  /** Returns the books in the order of `ids`, which the caller has checked for visibility. */
+  async listByIds(ids: readonly string[]): Promise<BookRow[]> {
+    const rows = await getBooksQuery(this.database.client).execute({ ids });
+    return rows.sort((left, right) => ids.indexOf(left.id) - ids.indexOf(right.id));
+  }
+
   countOwnBooks(userId: string): Promise<number> {
     return this.database.client.$count(books, eq(books.owner_id, userId));
   }
 
   /** Inserts `rows`, except those whose id exists. */
   async insertOwnBooks(userId: string, rows: readonly OwnBookRow[]): Promise<void> {
-    for (let offset = 0; offset < rows.length; offset += BATCH_SIZE) {
-      const batch = rows.slice(offset, offset + BATCH_SIZE);
+    for (const batch of splitBatches(rows, BATCH_SIZE)) {
       await this.database.client
         .insert(books)
         .values(batch.map((row) => ({ ...row, owner_id: userId })))

@@ -1,10 +1,10 @@
 import { Injectable } from '@nestjs/common';
 
+import { BooksRepository } from '../books/books.repository.js';
 import type { BookList } from '../books/books.schemas.js';
 import { findBooks } from '../recommendations/catalog-index/catalog-index.js';
 import { CatalogIndexService } from '../recommendations/catalog-index/catalog-index.service.js';
 import { ReaderRepository } from '../recommendations/reader.repository.js';
-import { RecommendedBooksRepository } from '../recommendations/recommended-books.repository.js';
 import { buildReader } from '../recommendations/selection/reader.js';
 import type { BurstQuery } from './burst.schemas.js';
 import { selectCards } from './select-cards.js';
@@ -14,7 +14,7 @@ export class BurstService {
   constructor(
     private readonly catalogIndex: CatalogIndexService,
     private readonly readers: ReaderRepository,
-    private readonly books: RecommendedBooksRepository,
+    private readonly books: BooksRepository,
   ) {}
 
   async listCards(userId: string, { category, skipped, excluded }: BurstQuery): Promise<BookList> {
@@ -26,6 +26,6 @@ export class BurstService {
       skippedBooks: findBooks(catalog, skipped),
       dealtBooks: findBooks(catalog, excluded),
     });
-    return { items: await this.books.listBooks(cards) };
+    return { items: await this.books.listByIds(cards.map(({ id }) => id)) };
   }
 }

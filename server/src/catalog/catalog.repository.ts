@@ -1,12 +1,12 @@
 import { getTableColumns, isNull, or, sql } from 'drizzle-orm';
 
 import type { Database } from '../database/database.js';
+import { splitBatches } from '../database/split-batches.js';
 import { type ProfileRow, profiles } from '../database/tables/accounts.js';
 import { type BookRow, books } from '../database/tables/books.js';
 import { RECORD_TABLES } from '../database/tables/library.js';
 import type { CatalogBook } from './catalog-book.js';
 
-/** Keeps a statement below PostgreSQL's limit of 65,535 parameters. */
 const BATCH_SIZE = 500;
 
 const EXCLUDED_VALUES = Object.fromEntries(
@@ -35,10 +35,10 @@ export class CatalogRepository {
   }
 
   async upsertBooks(rows: readonly CatalogBook[]): Promise<void> {
-    for (let offset = 0; offset < rows.length; offset += BATCH_SIZE) {
+    for (const batch of splitBatches(rows, BATCH_SIZE)) {
       await this.database.client
         .insert(books)
-        .values(rows.slice(offset, offset + BATCH_SIZE))
+        .values(batch)
         .onConflictDoUpdate({ target: books.id, set: EXCLUDED_VALUES });
     }
   }

@@ -41,7 +41,7 @@ await runCommand(async () => {
   const datasetReaders = await readDatasetReaders(directory);
   const bundledBooks = await readSeedBooks();
   const catalogs = {
-    'Imported catalog': mergeCatalog(bundledBooks, (await readGoodbooks(directory)).books),
+    'Imported catalog': mergeCatalog(bundledBooks, await readGoodbooks(directory)),
     'Bundled books that the dataset has': [
       ...new Set((await matchDatasetBooks(directory, bundledBooks)).values()),
     ],

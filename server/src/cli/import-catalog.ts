@@ -23,7 +23,7 @@ await runCommand(async () => {
   }
   const database = new Database(parseDatabaseUrl(process.env));
   try {
-    const { books } = await readGoodbooks(resolveArgumentPath(directory), printProgress);
+    const books = await readGoodbooks(resolveArgumentPath(directory), printProgress);
     console.log('Merging with the bundled catalog');
     const changes = await new CatalogService(database).updateCatalog(await readSeedBooks(), books);
     console.log(formatChanges(changes));

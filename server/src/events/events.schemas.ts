@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const EVENT_NAMES = [
+const EVENT_NAMES = [
   'app_opened',
   'signed_in',
   'burst_started',

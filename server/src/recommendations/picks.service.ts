@@ -1,12 +1,12 @@
 import { Injectable } from '@nestjs/common';
 
+import { BooksRepository } from '../books/books.repository.js';
 import type { Book } from '../books/books.schemas.js';
 import type { Category } from '../books/category.js';
 import { TasteRepository } from '../taste/taste.repository.js';
 import { findBooks } from './catalog-index/catalog-index.js';
 import { CatalogIndexService } from './catalog-index/catalog-index.service.js';
 import { ReaderRepository } from './reader.repository.js';
-import { RecommendedBooksRepository } from './recommended-books.repository.js';
 import { pickBooks, type SlotPick } from './selection/pick-books.js';
 import { buildReader } from './selection/reader.js';
 import { SetsRepository } from './sets.repository.js';
@@ -27,7 +27,7 @@ export class PicksService {
     private readonly readers: ReaderRepository,
     private readonly taste: TasteRepository,
     private readonly sets: SetsRepository,
-    private readonly books: RecommendedBooksRepository,
+    private readonly books: BooksRepository,
   ) {}
 
   async pickItems(
@@ -49,7 +49,7 @@ export class PicksService {
       keptBooks: findBooks(catalog, keptBookIds),
     });
 
-    const books = await this.books.listBooks(picks.map((pick) => ({ id: pick.book_id })));
+    const books = await this.books.listByIds(picks.map((pick) => pick.book_id));
     const items = picks.flatMap((pick) =>
       books.filter((book) => book.id === pick.book_id).map((book) => ({ ...pick, book })),
     );

@@ -1,16 +1,16 @@
 import { Injectable } from '@nestjs/common';
 
 import { createBookNotFoundError } from '../books/book-errors.js';
+import { BooksRepository } from '../books/books.repository.js';
 import type { BookList } from '../books/books.schemas.js';
 import { CatalogIndexService } from './catalog-index/catalog-index.service.js';
-import { RecommendedBooksRepository } from './recommended-books.repository.js';
 import { selectSimilarBooks } from './selection/similar-books.js';
 
 @Injectable()
 export class SimilarBooksService {
   constructor(
     private readonly catalogIndex: CatalogIndexService,
-    private readonly books: RecommendedBooksRepository,
+    private readonly books: BooksRepository,
   ) {}
 
   /** A reader's own book has no similar books. */
@@ -18,9 +18,10 @@ export class SimilarBooksService {
     const catalog = await this.catalogIndex.getIndex();
     const book = catalog.booksById.get(bookId);
     if (book) {
-      return { items: await this.books.listBooks(selectSimilarBooks(catalog, book)) };
+      const ids = selectSimilarBooks(catalog, book).map(({ id }) => id);
+      return { items: await this.books.listByIds(ids) };
     }
-    if (await this.books.isBookVisible(userId, bookId)) {
+    if (await this.books.findVisible(userId, bookId)) {
       return { items: [] };
     }
     throw createBookNotFoundError();

@@ -17,7 +17,7 @@ export interface DatasetReader {
   ratings: number[];
 }
 
-export type MatchableBook = Pick<
+export type BookIdentifiers = Pick<
   BookRow,
   'goodreads_id' | 'title' | 'alternative_titles' | 'authors'
 >;
@@ -65,7 +65,7 @@ function addRating(readersById: Map<number, DatasetReader>, line: string): void 
  * Maps the dataset's `book_id` to one of `books`: by `goodreads_id`, or by title and author, so
  * that the ratings also serve a catalog into which the dataset was never imported.
  */
-export async function matchDatasetBooks<Book extends MatchableBook>(
+export async function matchDatasetBooks<Book extends BookIdentifiers>(
   directory: string,
   books: readonly Book[],
 ): Promise<Map<number, Book>> {

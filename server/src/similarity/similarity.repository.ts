@@ -2,11 +2,12 @@ import { and, eq, gt, isNull, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../database/database.js';
 import { readBatches } from '../database/read-batches.js';
+import { splitBatches } from '../database/split-batches.js';
 import { bookNeighbors, type NeighborRow } from '../database/tables/book-neighbors.js';
 import { books } from '../database/tables/books.js';
 import { historyEntries } from '../database/tables/library.js';
 import type { SimilarityBook } from './count-readers.js';
-import type { MatchableBook } from './dataset-ratings.js';
+import type { BookIdentifiers } from './dataset-ratings.js';
 import { type History, MIN_LIKED_RATING } from './history.js';
 
 // Pairs grow with the square of a history, so one huge library must not dominate them.
@@ -17,7 +18,7 @@ const INSERT_BATCH_SIZE = 500;
 export class SimilarityRepository {
   constructor(private readonly database: Database) {}
 
-  listCatalogBooks(): Promise<(SimilarityBook & MatchableBook)[]> {
+  listCatalogBooks(): Promise<(SimilarityBook & BookIdentifiers)[]> {
     const { id, is_fiction, goodreads_id, title, alternative_titles, authors } = books;
     return this.database.client
       .select({ id, is_fiction, goodreads_id, title, alternative_titles, authors })
@@ -51,8 +52,8 @@ export class SimilarityRepository {
       const { client } = this.database;
       await client.execute(sql`LOCK TABLE ${bookNeighbors} IN EXCLUSIVE MODE`);
       await client.delete(bookNeighbors);
-      for (let start = 0; start < rows.length; start += INSERT_BATCH_SIZE) {
-        await client.insert(bookNeighbors).values(rows.slice(start, start + INSERT_BATCH_SIZE));
+      for (const batch of splitBatches(rows, INSERT_BATCH_SIZE)) {
+        await client.insert(bookNeighbors).values(batch);
       }
     });
   }

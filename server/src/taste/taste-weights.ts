@@ -24,7 +24,7 @@ export function getHistoryWeight({ kind, rating }: Pick<HistoryEntry, 'kind' | '
 }
 
 /** Only records changed after the reader last cleared their taste profile count toward it. */
-export function isAfterReset(
+function isAfterReset(
   record: Pick<LibraryRecord, 'changed_at'>,
   tasteResetAt: Date | null,
 ): boolean {

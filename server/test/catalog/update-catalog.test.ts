@@ -16,8 +16,8 @@ const WORKS = [{ title: 'The Salt Orchard: A Novel (Tides, #1)' }, { title: 'Ebb
 const LOVED = { kind: 'loved', source: 'detail' };
 
 async function importWorks(bundledBooks: CatalogBook[], works: WorkFixture[] = WORKS) {
-  const dataset = await readGoodbooks(await writeGoodbooks(works));
-  return catalog.updateCatalog(bundledBooks, dataset.books);
+  const importedBooks = await readGoodbooks(await writeGoodbooks(works));
+  return catalog.updateCatalog(bundledBooks, importedBooks);
 }
 
 async function getSubjectWeights({ api }: TestReader) {

@@ -5,8 +5,6 @@ import { inject } from 'vitest';
 import { createDatabase, dropDatabase, getDatabaseUrl } from '../../dev/postgres-admin.js';
 import { Database } from '../../src/database/database.js';
 
-export type TestDatabase = Awaited<ReturnType<typeof createTestDatabase>>;
-
 /** Creates a migrated, empty database. */
 export async function createTestDatabase() {
   const name = `tercet_test_${randomUUID()}`;

@@ -8,7 +8,7 @@ import { createStoreVerifiers } from '../../src/entitlements/create-store-verifi
 import { createFixtures } from './fixtures.js';
 import { createTestDatabase } from './test-database.js';
 
-export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 export type TestReader = Awaited<ReturnType<TestServer['createReader']>>;
 
 /** Starts the API on a database of its own, until the test file ends. Call it at the top level. */

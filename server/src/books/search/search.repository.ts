@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { and, desc, eq, getTableColumns, inArray, like, or, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, like, or, type SQL, sql } from 'drizzle-orm';
 
 import { Database } from '../../database/database.js';
 import { type BookRow, books } from '../../database/tables/books.js';
@@ -94,15 +94,6 @@ export class SearchRepository {
         .orderBy(desc(sql`word_similarity(${key}, ${column})`), desc(POPULARITY), books.id)
         .limit(MAX_TYPO_CANDIDATE_COUNT);
     });
-  }
-
-  /** Returns the books in the order of `ids`. */
-  listByIds(ids: string[]): Promise<BookRow[]> {
-    return this.database.client
-      .select()
-      .from(books)
-      .where(inArray(books.id, ids))
-      .orderBy(sql`array_position(${sql.param(ids)}::text[], ${books.id})`);
   }
 
   /** Sorts only ids and scores, since a common word matches thousands of wide rows. */

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 
 import { splitSubtitle } from '../book-text.js';
+import { BooksRepository } from '../books.repository.js';
 import type { Book, SearchPage, SearchQuery } from '../books.schemas.js';
 import { getRequiredWords } from './search-patterns.js';
 import { type RowRange, SearchRepository, type SearchScope } from './search.repository.js';
@@ -14,7 +15,10 @@ const CORRECTABLE_KEY = /^[^%_]{4,}$/;
 
 @Injectable()
 export class SearchService {
-  constructor(private readonly search: SearchRepository) {}
+  constructor(
+    private readonly search: SearchRepository,
+    private readonly books: BooksRepository,
+  ) {}
 
   async searchBooks(userId: string | undefined, { q, by, page }: SearchQuery): Promise<SearchPage> {
     const range = { offset: (page - 1) * PAGE_SIZE, limit: PAGE_SIZE + 1 };
@@ -57,6 +61,6 @@ export class SearchService {
       range.offset,
       range.offset + range.limit,
     );
-    return ids.length > 0 ? this.search.listByIds(ids) : [];
+    return ids.length > 0 ? this.books.listByIds(ids) : [];
   }
 }

@@ -3,7 +3,7 @@ import { parseXml, XmlElement } from '@rgrove/parse-xml';
 import { collapseWhitespace } from '../../books/book-text.js';
 import type { ShelfCounts } from './derive-categories.js';
 
-export interface Contributor {
+interface Contributor {
   name: string;
   role: string;
 }

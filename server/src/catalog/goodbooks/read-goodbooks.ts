@@ -12,31 +12,22 @@ import { type GoodbooksWork, type ProgressListener, readWorks } from './read-wor
 import { resolveSeries, type SeriesVolume } from './resolve-series.js';
 import { findNonAuthors, selectAuthors } from './select-authors.js';
 
-export interface Goodbooks {
-  books: CatalogBook[];
-  /** Maps the `book_id` of books.csv and ratings.csv to the `goodreads_id` of one of `books`. */
-  goodreadsIds: Map<number, string>;
-}
-
 /** Reads a goodbooks-10k directory. Of a work that it lists twice, the first record is kept. */
 export async function readGoodbooks(
   directory: string,
   onProgress?: ProgressListener,
-): Promise<Goodbooks> {
+): Promise<CatalogBook[]> {
   const works = await readWorks(directory, onProgress);
   const nonAuthors = findNonAuthors(works);
   const volumes = resolveSeries(works);
 
   const booksByKey = new Map<string, CatalogBook>();
-  const goodreadsIds = new Map<number, string>();
   for (const work of works) {
     const book = toCatalogBook(work, selectAuthors(work, nonAuthors), volumes.get(work));
     const key = getWorkKey(book);
-    const firstBook = booksByKey.get(key) ?? book;
-    booksByKey.set(key, firstBook);
-    goodreadsIds.set(work.book_id, firstBook.goodreads_id ?? work.goodreads_book_id);
+    booksByKey.set(key, booksByKey.get(key) ?? book);
   }
-  return { books: [...booksByKey.values()], goodreadsIds };
+  return [...booksByKey.values()];
 }
 
 function getWorkKey({ title, authors, series_name, series_index }: CatalogBook): string {
