@@ -19,6 +19,8 @@ interface EmptyStateProps {
   title: string;
   message: string;
   action?: { label: string; onPress: () => void; icon?: LucideIcon; isLoading?: boolean };
+  /** Omits the vertical padding, so that two buttons fit a tab on a 568-point screen. */
+  isCompact?: boolean;
   /** Shown below the button, such as a secondary action. */
   children?: ReactNode;
 }
@@ -30,10 +32,11 @@ export function EmptyState({
   title,
   message,
   action,
+  isCompact = false,
   children,
 }: EmptyStateProps): ReactElement {
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isCompact && styles.compact]}>
       {icon ? <IconTile icon={icon} tone={tone} size="large" /> : <FannedCovers books={books} />}
       <View style={styles.text}>
         <Text role="heading" variant="title" align="center">
@@ -59,6 +62,7 @@ const styles = StyleSheet.create({
     gap: spacing.xl,
     padding: spacing.screen,
   },
+  compact: { paddingVertical: 0 },
   text: { gap: spacing.sm, maxWidth: 300 },
   actions: { gap: spacing.xs, minWidth: 180, maxWidth: '100%' },
 });

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import type { ActiveSet } from '@/api/generated/schema';
+import type { ActiveSet, Book } from '@/api/generated/schema';
 
 import { getButton } from './support/bookScreens';
 import { test } from './support/fixtures';
@@ -102,7 +102,13 @@ test('Tonight without a set', async ({ page, saveScreenshot }) => {
 });
 
 test('Book Burst', async ({ page, context, saveScreenshot }) => {
-  await openApp(page, await createLiteraryReader());
+  const reader = await createLiteraryReader();
+  // A fixed deck, because the adaptive order depends on the timing of the responses.
+  const { data: deck } = await reader.api.get<{ items: Book[] }>('/burst?category=fiction');
+  const { data: picturedBook } = await reader.api.get<Book>('/books/the-night-circus-morgenstern');
+  deck.items.splice(7, 0, picturedBook);
+  await page.route(BURST_URL, (route) => route.fulfill({ json: deck }));
+  await openApp(page, reader);
   await openBurst(page);
   await answerCards(page, ['Read', 'Not for me', 'Loved', 'Not for me', 'Loved', 'Read', 'Skip']);
   await expect(getButton(page, 'Finish')).toBeVisible();

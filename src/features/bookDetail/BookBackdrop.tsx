@@ -6,8 +6,8 @@ import { useTheme } from '@/theme/ThemeProvider';
 
 import { getBackdropOpacity } from './getBackdropOpacity';
 
-// A stronger tint on the light background has the colour of a pale cover, and hides its edges.
-const MAX_TINT_OPACITIES = { dark: 1, light: 0.2 };
+// A stronger tint has the colour of a dark or a pale cover, and hides its edges.
+const MAX_TINT_OPACITIES = { dark: 0.35, light: 0.2 };
 
 interface BookBackdropProps {
   book: CoverBook;

@@ -28,6 +28,7 @@ export function LibraryEmptyState({ list }: { list: ListName }): ReactElement {
   return (
     <EmptyState
       {...CONTENT[list]}
+      isCompact
       action={{
         label: 'Search for a book',
         icon: Search,

@@ -1,14 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import type { Category } from '@/api/generated/schema';
 import { EmptyState } from '@/components/EmptyState';
 import { ImportOffer } from '@/features/burst/ImportOffer';
 import { formatMissingBooks } from '@/features/burst/formatMissingBooks';
 import { MIN_HISTORY_COUNT, useLibraryList } from '@/offline/useLibrary';
-import { spacing } from '@/theme/tokens';
 
 interface BurstPromptProps {
   category: Category;
@@ -20,22 +18,18 @@ export function BurstPrompt({ category, missingCount }: BurstPromptProps): React
   const books = useLibraryList('history').map(({ book }) => book);
   const hasStarted = missingCount < MIN_HISTORY_COUNT;
   return (
-    <View style={styles.prompt}>
-      <EmptyState
-        books={books}
-        title={hasStarted ? 'Almost there' : 'What have you loved?'}
-        message={formatMissingBooks(missingCount)}
-        action={{
-          label: hasStarted ? 'Continue Book Burst' : 'Start Book Burst',
-          icon: Zap,
-          onPress: () => navigation.navigate('Burst', { category }),
-        }}
-      >
-        <ImportOffer />
-      </EmptyState>
-    </View>
+    <EmptyState
+      isCompact
+      books={books}
+      title={hasStarted ? 'Almost there' : 'What have you loved?'}
+      message={formatMissingBooks(missingCount)}
+      action={{
+        label: hasStarted ? 'Continue Book Burst' : 'Start Book Burst',
+        icon: Zap,
+        onPress: () => navigation.navigate('Burst', { category }),
+      }}
+    >
+      <ImportOffer />
+    </EmptyState>
   );
 }
-
-// Cancels the empty state's padding, so that both buttons fit a 568-point screen.
-const styles = StyleSheet.create({ prompt: { flexGrow: 1, marginVertical: -spacing.screen } });
