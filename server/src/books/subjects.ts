@@ -1,6 +1,24 @@
 // The controlled vocabulary. Each subject maps to the phrase that recommendation reasons use.
 // A genre's phrase must also be true of a story collection or a play, so few say "novel".
 
+// One shared subject qualifies a book for the Popular slot, where the most rated book wins. These
+// replace the broad adult genres, through which children's bestsellers would reach every reader.
+const YOUNG_READER_PHRASES = {
+  'Young adult': 'a young adult book',
+  'Young adult contemporary': 'a contemporary young adult book',
+  'Young adult dystopia': 'a young adult dystopia',
+  'Young adult fantasy': 'a young adult fantasy',
+  'Young adult mystery': 'a young adult mystery',
+  'Young adult romance': 'a young adult romance',
+  'Young adult science fiction': 'a work of young adult science fiction',
+  'Young adult thriller': 'a young adult thriller',
+  "Children's fiction": "a children's book",
+  "Children's classics": "a children's classic",
+  "Children's fantasy": "a children's fantasy",
+  'Adventure for young readers': 'an adventure for young readers',
+  'Picture book': 'a picture book',
+};
+
 const FICTION_GENRE_PHRASES = {
   'Literary fiction': 'a work of literary fiction',
   Classics: 'a classic',
@@ -77,10 +95,8 @@ const FICTION_GENRE_PHRASES = {
   'Romantic comedy': 'a romantic comedy',
   'Historical romance': 'a historical romance',
   'Paranormal romance': 'a paranormal romance',
-  'Young adult': 'a young adult book',
-  "Children's fiction": "a children's book",
-  'Picture book': 'a picture book',
   'Graphic novel': 'a graphic novel',
+  ...YOUNG_READER_PHRASES,
 };
 
 const NONFICTION_GENRE_PHRASES = {
@@ -178,8 +194,6 @@ const GENRE_PHRASES = { ...FICTION_GENRE_PHRASES, ...NONFICTION_GENRE_PHRASES, .
 export type Subject = keyof typeof GENRE_PHRASES | keyof typeof THEME_PHRASES;
 
 const SUBJECT_PHRASES = new Map(Object.entries({ ...GENRE_PHRASES, ...THEME_PHRASES }));
-const YOUNG_READER_GENRES = new Set(['Young adult', "Children's fiction", 'Picture book']);
-
 /** Returns a verb phrase for a theme, and a noun phrase for any other subject. */
 export function getSubjectPhrase(subject: string): string {
   return SUBJECT_PHRASES.get(subject) ?? `a book filed under ${subject}`;
@@ -194,7 +208,7 @@ export function isTheme(category: string): boolean {
 }
 
 export function isForYoungReaders(categories: readonly string[]): boolean {
-  return categories.some((category) => YOUNG_READER_GENRES.has(category));
+  return categories.some((category) => Object.hasOwn(YOUNG_READER_PHRASES, category));
 }
 
 export function isFictionGenre(category: string): boolean {

@@ -4,7 +4,12 @@ import { join } from 'node:path';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { getAuthorKey, getTitleKey } from '../../src/books/book-text.js';
-import { deriveIsFiction, isFictionGenre, isNonfictionGenre } from '../../src/books/subjects.js';
+import {
+  deriveIsFiction,
+  isFictionGenre,
+  isForYoungReaders,
+  isNonfictionGenre,
+} from '../../src/books/subjects.js';
 import { WorkIndex } from '../../src/books/work-index.js';
 import type { CatalogBook } from '../../src/catalog/catalog-book.js';
 import { readSeedBooks } from '../../src/catalog/read-seed-books.js';
@@ -93,6 +98,16 @@ describe('the bundled catalog', () => {
     expect(
       findIds(
         ({ categories }) => categories.some(isFictionGenre) === categories.some(isNonfictionGenre),
+      ),
+    ).toEqual([]);
+  });
+
+  it('gives books for young readers none of the broadest adult genres', () => {
+    const adultGenres = ['Contemporary fiction', 'Love story', 'Romance', 'Thriller'];
+    expect(
+      findIds(
+        ({ categories }) =>
+          isForYoungReaders(categories) && categories.some((name) => adultGenres.includes(name)),
       ),
     ).toEqual([]);
   });

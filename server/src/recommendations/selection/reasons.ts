@@ -131,16 +131,16 @@ function explainBySubject(book: IndexedBook, subject: string, context: ReasonCon
     : formatReason('For your taste: a book that ', phrase);
 }
 
-/** Of the subjects that raised the score of `book`, returns its main genre, or else its main theme. */
+/** Returns the genre, or else the theme, that best links `book` to the reader's weights. */
 function findLikedSubject(book: IndexedBook, { weights }: ReasonContext): string | undefined {
-  const subjects = book.subjects.filter(
-    (subject) => (weights[SUBJECT_KEY_PREFIX + subject] ?? 0) > 0,
-  );
-  const genres = subjects.filter((subject) => !isTheme(subject));
-  return findHighest(
-    genres.length > 0 ? genres : subjects,
-    (subject) => book.saliences[book.subjects.indexOf(subject)] ?? 0,
-  );
+  const links = book.subjects
+    .map((subject, position) => ({
+      subject,
+      score: (weights[SUBJECT_KEY_PREFIX + subject] ?? 0) * (book.saliences[position] ?? 0),
+    }))
+    .filter(({ score }) => score > 0);
+  const genreLinks = links.filter(({ subject }) => !isTheme(subject));
+  return findHighest(genreLinks.length > 0 ? genreLinks : links, ({ score }) => score)?.subject;
 }
 
 /** Returns the noun phrase of the first genre of `book`. */

@@ -48,7 +48,7 @@ export function selectSimilarBooks(catalog: CatalogIndex, book: IndexedBook): In
     (other) =>
       scoreByContent(book, other) + COOCCURRENCE_FACTOR * (affinities.get(other.index) ?? 0),
   );
-  return limitAuthors(ranking).slice(0, SIMILAR_BOOK_COUNT);
+  return takeBestBooks(ranking);
 }
 
 /** Maps the indexes of a book's neighbors to their correlation with it, scaled to at most 1. */
@@ -81,10 +81,17 @@ function scoreByContent(book: IndexedBook, other: IndexedBook): number {
   );
 }
 
-function limitAuthors(ranking: readonly IndexedBook[]): IndexedBook[] {
-  return ranking.filter(
-    (book, index) =>
-      ranking.slice(0, index).filter((earlier) => hasSharedAuthor(book, earlier)).length <
-      MAX_BOOKS_PER_AUTHOR,
-  );
+/** Skips a book if MAX_BOOKS_PER_AUTHOR books that share an author with it rank higher. */
+function takeBestBooks(ranking: readonly IndexedBook[]): IndexedBook[] {
+  const books: IndexedBook[] = [];
+  for (const [index, book] of ranking.entries()) {
+    const authorBooks = ranking.slice(0, index).filter((other) => hasSharedAuthor(book, other));
+    if (authorBooks.length < MAX_BOOKS_PER_AUTHOR) {
+      books.push(book);
+    }
+    if (books.length === SIMILAR_BOOK_COUNT) {
+      break;
+    }
+  }
+  return books;
 }
