@@ -9,6 +9,7 @@ function createDirectoryPattern(directory) {
 module.exports = mergeConfig(getDefaultConfig(__dirname), {
   // The URLs are inlined into index.js, so a cached transform is valid for one pair only.
   cacheVersion: `${process.env.TERCET_API_URL} ${process.env.TERCET_PRIVACY_POLICY_URL}`,
-  // The server has its own node_modules, which Metro would otherwise crawl and watch.
-  resolver: { blockList: createDirectoryPattern('server') },
+  // The server has its own node_modules, which Metro would otherwise crawl and watch. Playwright
+  // deletes directories right after creating them, which ends Metro's watcher with ENOENT.
+  resolver: { blockList: ['server', 'test-results'].map(createDirectoryPattern) },
 });
