@@ -4,7 +4,7 @@ import { getAuthorKey, normalizeText } from './book-text.js';
 import type { OwnBookRow } from './books.repository.js';
 import { buildInfoLink } from './info-link.js';
 
-export type OwnBookDraft = Omit<OwnBookRow, 'id' | 'info_link'>;
+type OwnBookDraft = Omit<OwnBookRow, 'id' | 'info_link'>;
 
 export const MAX_OWN_BOOK_COUNT = 50_000;
 

@@ -1,7 +1,7 @@
 import { type AuthorName, isSameAuthor, parseAuthorName } from './author-name.js';
 import { getTitleKey, splitSeriesSuffix, splitSubtitle } from './book-text.js';
 
-export interface Work {
+interface Work {
   title: string;
   alternative_titles?: readonly string[];
   authors: readonly string[];

@@ -10,7 +10,7 @@ const REGISTERS = ['history', 'kind', 'rating', 'finished_on', 'saved', 'dismiss
 
 type Register = (typeof REGISTERS)[number];
 
-export type RecordClocks = Record<Register, Date | null>;
+type RecordClocks = Record<Register, Date | null>;
 
 export interface BookState {
   records: BookRecords;

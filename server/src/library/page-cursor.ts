@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 /** The sort key of the last record of a page. */
-export interface PageCursor {
+interface PageCursor {
   created_at: Date;
   id: string;
 }

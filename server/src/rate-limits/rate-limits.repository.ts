@@ -8,7 +8,7 @@ import { Database } from '../database/database.js';
 import { prepareQuery } from '../database/prepare-query.js';
 import { rateLimits } from '../database/tables/rate-limits.js';
 
-export interface WindowUsage {
+interface WindowUsage {
   request_count: number;
   remaining_seconds: number;
 }

@@ -4,7 +4,7 @@ import { removeArticle } from '../book-text.js';
 import type { SearchQuery } from '../books.schemas.js';
 
 /** Added to the natural logarithm of a book's ratings count if its key matches `pattern`. */
-export interface RankingBonus {
+interface RankingBonus {
   pattern: string;
   bonus: number;
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 export type DateProblem = 'unreadable' | 'ambiguous' | 'future';
-export type ParsedDate = { date: string } | { problem: DateProblem };
+type ParsedDate = { date: string } | { problem: DateProblem };
 
 const FIELD_ORDERS = ['ymd', 'dmy', 'mdy'] as const;
 type FieldOrder = (typeof FIELD_ORDERS)[number];
