@@ -24,6 +24,7 @@ export const bookSummarySchema = z
     owner_id: z.string().nullable().describe("Set for a reader's own book"),
   })
   .meta({ id: 'BookSummary' });
+export type BookSummary = z.infer<typeof bookSummarySchema>;
 
 export const bookSchema = bookSummarySchema
   .extend({

@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { desc, eq, getTableColumns } from 'drizzle-orm';
 
 import { Database } from '../database/database.js';
+import { buildJsonObject } from '../database/query-fragments.js';
 import { sessions } from '../database/tables/accounts.js';
 import { type BookRow, books } from '../database/tables/books.js';
 import {
@@ -72,7 +73,7 @@ export class ExportsRepository {
         .where(eq(sets.user_id, userId))
         .orderBy(desc(sets.sequence_number)),
       recommendation_items: await client
-        .select({ ...getTableColumns(items), book: BOOK_COLUMNS })
+        .select({ ...getTableColumns(items), book: buildJsonObject(BOOK_COLUMNS) })
         .from(items)
         .innerJoin(sets, eq(sets.id, items.set_id))
         .innerJoin(books, eq(books.id, items.book_id))
@@ -96,7 +97,7 @@ export class ExportsRepository {
   ): Promise<(RecordRow<List> & { book: ExportedBook })[]> {
     const table: RecordTable = RECORD_TABLES[list];
     const rows = await this.database.client
-      .select({ record: table, book: BOOK_COLUMNS })
+      .select({ record: table, book: buildJsonObject(BOOK_COLUMNS) })
       .from(table)
       .innerJoin(books, eq(books.id, table.book_id))
       .where(eq(table.user_id, userId))

@@ -1,10 +1,13 @@
 import { Injectable } from '@nestjs/common';
-import { and, desc, eq, type Placeholder, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 
+import { BOOK_SUMMARY_JSON } from '../books/book-json.js';
 import { isVisibleTo } from '../books/book-visibility.js';
+import type { BookSummary } from '../books/books.schemas.js';
 import { Database } from '../database/database.js';
 import { prepareQuery } from '../database/prepare-query.js';
-import { type BookRow, books } from '../database/tables/books.js';
+import { buildExcludedValues, buildPlaceholders } from '../database/query-fragments.js';
+import { books } from '../database/tables/books.js';
 import {
   dismissals,
   historyEntries,
@@ -15,10 +18,10 @@ import {
   savedBooks,
 } from '../database/tables/library.js';
 import { type BookState, INITIAL_CLOCKS } from './apply-write.js';
-import { LIST_NAMES, type LibraryRecord, type ListName } from './book-records.js';
+import { LIST_NAMES, type ListName } from './book-records.js';
 import type { PageQuery } from './library.schemas.js';
 
-export type LibraryItem<List extends ListName> = RecordRow<List> & { book: BookRow };
+export type LibraryItem<List extends ListName> = RecordRow<List> & { book: BookSummary };
 
 /** Sorts after every record. */
 const FIRST_PAGE_CURSOR = { created_at: 'infinity', id: '00000000-0000-0000-0000-000000000000' };
@@ -28,7 +31,7 @@ const getPageQuery = prepareQuery((client, list: ListName) => {
   const cursor = sql`(${sql.placeholder('created_at')}, ${sql.placeholder('id')})`;
   const isAfterCursor = sql`(${table.created_at}, ${table.id}) < ${cursor}`;
   return client
-    .select({ record: table, book: books })
+    .select({ record: table, book: BOOK_SUMMARY_JSON })
     .from(table)
     .innerJoin(books, eq(books.id, table.book_id))
     .where(and(eq(table.user_id, sql.placeholder('userId')), isAfterCursor))
@@ -36,18 +39,37 @@ const getPageQuery = prepareQuery((client, list: ListName) => {
     .limit(sql.placeholder('limit'));
 });
 
-const getBookStateQuery = prepareQuery((client) => {
-  const userId = sql.placeholder('userId');
-  const bookId = sql.placeholder('bookId');
-  return client
-    .select({ book: books, ...RECORD_TABLES, clocks: recordClocks })
+const getBookStateQuery = prepareQuery((client) =>
+  client
+    .select({ book: BOOK_SUMMARY_JSON, ...RECORD_TABLES, clocks: recordClocks })
     .from(books)
-    .leftJoin(historyEntries, matchKey(historyEntries, userId, bookId))
-    .leftJoin(savedBooks, matchKey(savedBooks, userId, bookId))
-    .leftJoin(dismissals, matchKey(dismissals, userId, bookId))
-    .leftJoin(recordClocks, matchKey(recordClocks, userId, bookId))
-    .where(and(eq(books.id, bookId), isVisibleTo(userId)));
+    .leftJoin(historyEntries, matchKey(historyEntries))
+    .leftJoin(savedBooks, matchKey(savedBooks))
+    .leftJoin(dismissals, matchKey(dismissals))
+    .leftJoin(recordClocks, matchKey(recordClocks))
+    .where(and(eq(books.id, sql.placeholder('bookId')), isVisibleTo(sql.placeholder('userId')))),
+);
+
+const getSaveClocksQuery = prepareQuery((client) => {
+  const { user_id, book_id, ...clockColumns } = getTableColumns(recordClocks);
+  return client
+    .insert(recordClocks)
+    .values(buildPlaceholders({ user_id, book_id, ...clockColumns }))
+    .onConflictDoUpdate({ target: [user_id, book_id], set: buildExcludedValues(clockColumns) });
 });
+
+const getSaveRecordQuery = prepareQuery((client, list: ListName) => {
+  const table: RecordTable = RECORD_TABLES[list];
+  const { id, user_id, book_id, ...valueColumns } = getTableColumns(table);
+  return client
+    .insert(table)
+    .values({ ...buildPlaceholders({ id, user_id, book_id, ...valueColumns }), id: sql`DEFAULT` })
+    .onConflictDoUpdate({ target: [user_id, book_id], set: buildExcludedValues(valueColumns) });
+});
+
+const getDeleteRecordQuery = prepareQuery((client, list: ListName) =>
+  client.delete(RECORD_TABLES[list]).where(matchKey(RECORD_TABLES[list])),
+);
 
 @Injectable()
 export class LibraryRepository {
@@ -71,7 +93,7 @@ export class LibraryRepository {
   async findBookState(
     userId: string,
     bookId: string,
-  ): Promise<{ book: BookRow; state: BookState } | undefined> {
+  ): Promise<{ book: BookSummary; state: BookState } | undefined> {
     const [row] = await getBookStateQuery(this.database.client).execute({ userId, bookId });
     if (!row) {
       return undefined;
@@ -86,42 +108,23 @@ export class LibraryRepository {
     previous: BookState,
     next: BookState,
   ): Promise<void> {
-    await this.database.client
-      .insert(recordClocks)
-      .values({ ...next.clocks, user_id: userId, book_id: bookId })
-      .onConflictDoUpdate({
-        target: [recordClocks.user_id, recordClocks.book_id],
-        set: next.clocks,
-      });
+    const { client } = this.database;
+    await getSaveClocksQuery(client).execute({ ...next.clocks, user_id: userId, book_id: bookId });
 
     for (const list of LIST_NAMES) {
-      if (next.records[list] !== previous.records[list]) {
-        await this.saveRecord(RECORD_TABLES[list], userId, bookId, next.records[list]);
+      const record = next.records[list];
+      if (record !== previous.records[list]) {
+        await (record
+          ? getSaveRecordQuery(client, list).execute({ ...record, user_id: userId })
+          : getDeleteRecordQuery(client, list).execute({ userId, bookId }));
       }
     }
   }
-
-  private async saveRecord(
-    table: RecordTable,
-    userId: string,
-    bookId: string,
-    record: LibraryRecord | null,
-  ): Promise<void> {
-    if (!record) {
-      await this.database.client.delete(table).where(matchKey(table, userId, bookId));
-      return;
-    }
-    await this.database.client
-      .insert(table)
-      .values({ ...record, user_id: userId })
-      .onConflictDoUpdate({ target: [table.user_id, table.book_id], set: record });
-  }
 }
 
-function matchKey(
-  table: RecordTable | typeof recordClocks,
-  userId: string | Placeholder,
-  bookId: string | Placeholder,
-): SQL | undefined {
-  return and(eq(table.user_id, userId), eq(table.book_id, bookId));
+function matchKey(table: RecordTable | typeof recordClocks): SQL | undefined {
+  return and(
+    eq(table.user_id, sql.placeholder('userId')),
+    eq(table.book_id, sql.placeholder('bookId')),
+  );
 }

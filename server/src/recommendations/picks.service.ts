@@ -3,16 +3,12 @@ import { Injectable } from '@nestjs/common';
 import { BooksRepository } from '../books/books.repository.js';
 import type { Book } from '../books/books.schemas.js';
 import type { Category } from '../books/category.js';
-import { TasteRepository } from '../taste/taste.repository.js';
 import { findBooks } from './catalog-index/catalog-index.js';
 import { CatalogIndexService } from './catalog-index/catalog-index.service.js';
 import { ReaderRepository } from './reader.repository.js';
 import { pickBooks, type SlotPick } from './selection/pick-books.js';
 import { buildReader } from './selection/reader.js';
-import { SetsRepository } from './sets.repository.js';
 import type { Slot } from './slot.js';
-
-const RECENT_SET_COUNT = 5;
 
 interface Picks {
   items: (SlotPick & { book: Book })[];
@@ -25,8 +21,6 @@ export class PicksService {
   constructor(
     private readonly catalogIndex: CatalogIndexService,
     private readonly readers: ReaderRepository,
-    private readonly taste: TasteRepository,
-    private readonly sets: SetsRepository,
     private readonly books: BooksRepository,
   ) {}
 
@@ -37,12 +31,12 @@ export class PicksService {
     keptBookIds: readonly string[] = [],
   ): Promise<Picks> {
     const catalog = await this.catalogIndex.getIndex();
-    const reader = buildReader(catalog, await this.readers.listRecordGroups(userId));
-    const shownBookIds = await this.sets.listShownBookIds(userId, category, RECENT_SET_COUNT);
+    const { groups, vectors, shownBookIds } = await this.readers.readPickInputs(userId, category);
+    const reader = buildReader(catalog, groups);
     const picks = pickBooks({
       catalog,
       reader,
-      vectors: await this.taste.findVectors(userId),
+      vectors,
       category,
       slots,
       shownBooks: findBooks(catalog, shownBookIds),

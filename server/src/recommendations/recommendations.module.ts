@@ -1,7 +1,6 @@
 import { Module } from '@nestjs/common';
 
 import { BooksModule } from '../books/books.module.js';
-import { TasteModule } from '../taste/taste.module.js';
 import { CatalogIndexRepository } from './catalog-index/catalog-index.repository.js';
 import { CatalogIndexService } from './catalog-index/catalog-index.service.js';
 import { DailyUsageRepository } from './daily-usage.repository.js';
@@ -15,7 +14,7 @@ import { SimilarBooksService } from './similar-books.service.js';
 import { SlotsService } from './slots.service.js';
 
 @Module({
-  imports: [BooksModule, TasteModule],
+  imports: [BooksModule],
   controllers: [SimilarBooksController, SetsController],
   providers: [
     CatalogIndexRepository,

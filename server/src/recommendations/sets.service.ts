@@ -68,8 +68,7 @@ export class SetsService {
         throw new ApiError(HttpStatus.CONFLICT, 'not_enough_candidates', message);
       }
 
-      const set = await this.sets.createSet(userId, category, idempotencyKey);
-      await this.sets.insertItems(set.id, items);
+      const set = await this.sets.createSet(userId, category, idempotencyKey, items);
       return { ...set, items };
     });
   }

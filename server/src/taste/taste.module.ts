@@ -7,6 +7,6 @@ import { TasteService } from './taste.service.js';
 @Module({
   controllers: [TasteController],
   providers: [TasteService, TasteRepository],
-  exports: [TasteService, TasteRepository],
+  exports: [TasteService],
 })
 export class TasteModule {}

@@ -4,6 +4,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import { CATEGORIES, type Category } from '../books/category.js';
 import { Database } from '../database/database.js';
 import { prepareQuery } from '../database/prepare-query.js';
+import { buildExcludedValues, buildJsonObject } from '../database/query-fragments.js';
 import { profiles } from '../database/tables/accounts.js';
 import { books } from '../database/tables/books.js';
 import { RECORD_TABLES, type RecordRow, type RecordTable } from '../database/tables/library.js';
@@ -23,6 +24,22 @@ const getVectorsQuery = prepareQuery((client) =>
     ),
 );
 
+const getSaveVectorQuery = prepareQuery((client) => {
+  const { user_id, category, weights, updated_at } = tasteVectors;
+  return client
+    .insert(tasteVectors)
+    .values({
+      user_id: sql.placeholder('userId'),
+      category: sql.placeholder('category'),
+      weights: sql.placeholder('weights'),
+      updated_at: sql.placeholder('updatedAt'),
+    })
+    .onConflictDoUpdate({
+      target: [user_id, category],
+      set: buildExcludedValues({ weights, updated_at }),
+    });
+});
+
 @Injectable()
 export class TasteRepository {
   constructor(private readonly database: Database) {}
@@ -41,11 +58,12 @@ export class TasteRepository {
   }
 
   async saveVector(userId: string, category: Category, weights: TasteWeights): Promise<void> {
-    const values = { weights, updated_at: new Date() };
-    await this.database.client
-      .insert(tasteVectors)
-      .values({ user_id: userId, category, ...values })
-      .onConflictDoUpdate({ target: [tasteVectors.user_id, tasteVectors.category], set: values });
+    await getSaveVectorQuery(this.database.client).execute({
+      userId,
+      category,
+      weights,
+      updatedAt: new Date(),
+    });
   }
 
   /** Returns every record of `list` with the fields of its book that carry weights. */
@@ -56,7 +74,7 @@ export class TasteRepository {
     const table: RecordTable = RECORD_TABLES[list];
     const { authors, categories, is_fiction } = books;
     return this.database.client
-      .select({ record: table, book: { authors, categories, is_fiction } })
+      .select({ record: table, book: buildJsonObject({ authors, categories, is_fiction }) })
       .from(table)
       .innerJoin(books, eq(books.id, table.book_id))
       .where(eq(table.user_id, userId));

@@ -1,10 +1,12 @@
 import { Injectable } from '@nestjs/common';
-import { and, desc, eq, getTableColumns, like, or, type SQL, sql } from 'drizzle-orm';
+import { and, desc, like, or, type SQL, sql } from 'drizzle-orm';
 
 import { Database } from '../../database/database.js';
-import { type BookRow, books } from '../../database/tables/books.js';
+import { prepareQuery } from '../../database/prepare-query.js';
+import { books } from '../../database/tables/books.js';
+import { BOOK_JSON } from '../book-json.js';
 import { isVisibleTo } from '../book-visibility.js';
-import type { SearchQuery } from '../books.schemas.js';
+import type { Book, SearchQuery } from '../books.schemas.js';
 import {
   getMinSimilarity,
   getRankingBonuses,
@@ -30,20 +32,24 @@ const POPULARITY = sql<number>`ln(coalesce(${books.ratings_count}, 0) + 1.0::flo
 
 const MAX_TYPO_CANDIDATE_COUNT = 100;
 
+const getNormalizeQuery = prepareQuery((client, by: SearchScope['by']) =>
+  client
+    .select({ key: sql<string>`key` })
+    .from(sql`${NORMALIZERS[by]}(${sql.placeholder('text')}) AS key`),
+);
+
 @Injectable()
 export class SearchRepository {
   constructor(private readonly database: Database) {}
 
   /** Normalizes `text` with the function that builds the stored keys, so the two always agree. */
   async normalizeQuery(by: SearchScope['by'], text: string): Promise<string> {
-    const { rows } = await this.database.client.execute<{ key: string }>(
-      sql`SELECT ${NORMALIZERS[by]}(${text}) AS key`,
-    );
+    const rows = await getNormalizeQuery(this.database.client, by).execute({ text });
     return rows[0]?.key ?? '';
   }
 
   /** Finds the books in which every word of `key` starts a word of a title, or of one name. */
-  findByWords({ userId, by }: SearchScope, key: string, range: RowRange): Promise<BookRow[]> {
+  findByWords({ userId, by }: SearchScope, key: string, range: RowRange): Promise<Book[]> {
     const column = KEY_COLUMNS[by];
     const patterns = getWordPatterns(key, by);
     const conditions = patterns.map((pattern) => like(column, pattern));
@@ -60,7 +66,7 @@ export class SearchRepository {
   }
 
   /** Finds the books that have the words of `key` across titles and names, as "dune herbert". */
-  findAcrossFields({ userId, by }: SearchScope, key: string, range: RowRange): Promise<BookRow[]> {
+  findAcrossFields({ userId, by }: SearchScope, key: string, range: RowRange): Promise<Book[]> {
     const patterns = getWordPatterns(key, by);
     const conditions = patterns.map((pattern) =>
       or(like(KEY_COLUMNS.title, pattern), like(KEY_COLUMNS.author, pattern)),
@@ -74,7 +80,7 @@ export class SearchRepository {
   }
 
   /** Finds the books that contain `text` literally. No index serves it. */
-  findByText({ userId, by }: SearchScope, text: string, range: RowRange): Promise<BookRow[]> {
+  findByText({ userId, by }: SearchScope, text: string, range: RowRange): Promise<Book[]> {
     const condition = sql`strpos(${TEXT_COLUMNS[by]}, ${text}) > 0`;
     return this.findRanked(and(isVisibleTo(userId), condition), POPULARITY, range);
   }
@@ -97,19 +103,19 @@ export class SearchRepository {
   }
 
   /** Sorts only ids and scores, since a common word matches thousands of wide rows. */
-  private findRanked(condition: SQL | undefined, score: SQL, range: RowRange): Promise<BookRow[]> {
-    const ranking = this.database.client
-      .select({ id: books.id, score: score.as('score') })
-      .from(books)
-      .where(condition)
-      .orderBy(sql`score DESC`, books.id)
-      .offset(range.offset)
-      .limit(range.limit)
-      .as('ranking');
-    return this.database.client
-      .select(getTableColumns(books))
-      .from(ranking)
-      .innerJoin(books, eq(books.id, ranking.id))
-      .orderBy(desc(ranking.score), books.id);
+  private async findRanked(
+    condition: SQL | undefined,
+    score: SQL,
+    range: RowRange,
+  ): Promise<Book[]> {
+    const { rows } = await this.database.client.execute<{ book: Book }>(sql`
+      SELECT ${BOOK_JSON} AS book
+      FROM (
+        SELECT id, ${score} AS score FROM ${books} WHERE ${condition}
+        ORDER BY score DESC, id OFFSET ${range.offset} LIMIT ${range.limit}
+      ) AS ranking
+      JOIN ${books} USING (id)
+      ORDER BY score DESC, id`);
+    return rows.map((row) => row.book);
   }
 }

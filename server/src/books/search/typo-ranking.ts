@@ -7,6 +7,8 @@ export interface TypoCandidate {
   popularity: number;
 }
 
+type EditCounter = (queryWord: string, word: string, isLast: boolean) => number;
+
 // Both are in units of popularity, the natural logarithm of the ratings count.
 const EDIT_PENALTY = 4;
 const EXTRA_WORD_PENALTY = 1;
@@ -17,11 +19,12 @@ export function rankTypoCandidates(
   words: readonly string[],
   candidates: readonly TypoCandidate[],
 ): string[] {
+  const countEdits = createEditCounter();
   return candidates
     .map(({ id, key, popularity }) => {
       const penalties = key
         .split('|')
-        .map((variant) => getPenalty(words, variant.trim().split(' ')));
+        .map((variant) => getPenalty(words, variant.trim().split(' '), countEdits));
       return { id, score: popularity - Math.min(...penalties) };
     })
     .filter(({ score }) => Number.isFinite(score))
@@ -29,7 +32,11 @@ export function rankTypoCandidates(
     .map(({ id }) => id);
 }
 
-function getPenalty(queryWords: readonly string[], words: readonly string[]): number {
+function getPenalty(
+  queryWords: readonly string[],
+  words: readonly string[],
+  countEdits: EditCounter,
+): number {
   // Joined neighbors match a query that lacks a space: "catch22", "leguin".
   const targets = [...words, ...joinNeighbors(words)];
   const joinedQueryWords = joinNeighbors(queryWords);
@@ -58,8 +65,19 @@ function joinNeighbors(words: readonly string[]): string[] {
   return words.slice(1).map((word, index) => `${words[index] ?? ''}${word}`);
 }
 
+/** Memoizes `computeEditCount`, since the candidates of one query share most of their words. */
+function createEditCounter(): EditCounter {
+  const countsByPair = new Map<string, number>();
+  return (queryWord, word, isLast) => {
+    const pair = `${queryWord} ${word} ${String(isLast)}`;
+    const editCount = countsByPair.get(pair) ?? computeEditCount(queryWord, word, isLast);
+    countsByPair.set(pair, editCount);
+    return editCount;
+  };
+}
+
 /** Returns Infinity beyond the edits that the word's length allows. The last may be unfinished. */
-function countEdits(queryWord: string, word: string, isLast: boolean): number {
+function computeEditCount(queryWord: string, word: string, isLast: boolean): number {
   if (word.startsWith(queryWord)) {
     return 0;
   }
