@@ -24,8 +24,14 @@ import { FakeApi } from './FakeApi';
 
 const WAIT_OPTIONS = { interval: 10 };
 
+function sleep(durationMs: number) {
+  return new Promise((resolve) => setTimeout(resolve, durationMs));
+}
+
 afterEach(async () => {
   cleanup();
+  // The unmount and the requests in flight end in a later task.
+  await sleep(10);
   clearCache();
   resetProcessState();
   // Storage operations run in order, so this one ends after those that the test left.
@@ -119,7 +125,7 @@ export class TestDevice {
   async restart({ url }: { url?: string } = {}) {
     cleanup();
     // A throttled save can wait for two intervals.
-    await new Promise((resolve) => setTimeout(resolve, 2 * PERSIST_THROTTLE_MS + 50));
+    await sleep(2 * PERSIST_THROTTLE_MS + 50);
     resetProcessState();
     await this.startApp(url);
   }
@@ -138,7 +144,7 @@ export class TestDevice {
       if (this.api.isReachable) expect(getQueuedWrites()).toEqual([]);
     }, WAIT_OPTIONS);
     // React Query notifies components in a later task.
-    await act(() => new Promise((resolve) => setTimeout(resolve)));
+    await act(() => sleep(0));
   }
 
   private async startApp(url: string | undefined) {

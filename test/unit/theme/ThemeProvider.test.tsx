@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, renderHook } from '@testing-library/react-native';
-import { useColorScheme } from 'react-native';
+import { act, render, renderHook } from '@testing-library/react-native';
+import { useColorScheme, View } from 'react-native';
 
 import { setAppearance, useAppearanceStore } from '@/theme/appearanceStore';
 import { createStyles } from '@/theme/createStyles';
@@ -27,8 +27,13 @@ test('an override restyles mounted components', () => {
 test('components share one style sheet per scheme', () => {
   const buildStyles = jest.fn(() => ({ box: { flex: 1 } }));
   const useStyles = createStyles(buildStyles);
-  renderHook(useStyles, { wrapper: ThemeProvider });
-  renderHook(useStyles, { wrapper: ThemeProvider });
+  const Box = () => <View style={useStyles().box} />;
+  render(
+    <ThemeProvider>
+      <Box />
+      <Box />
+    </ThemeProvider>,
+  );
   expect(buildStyles).toHaveBeenCalledTimes(1);
 });
 
