@@ -49,6 +49,10 @@ export class BooksRepository {
     return this.database.client.$count(books, eq(books.owner_id, userId));
   }
 
+  async updateIsFiction(id: string, isFiction: boolean): Promise<void> {
+    await this.database.client.update(books).set({ is_fiction: isFiction }).where(eq(books.id, id));
+  }
+
   /** Inserts `rows`, except those whose id exists. */
   async insertOwnBooks(userId: string, rows: readonly OwnBookRow[]): Promise<void> {
     for (const batch of splitBatches(rows, BATCH_SIZE)) {

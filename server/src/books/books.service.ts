@@ -2,6 +2,7 @@ import { HttpStatus, Injectable } from '@nestjs/common';
 
 import { ProfileLock } from '../database/profile-lock.js';
 import { ApiError } from '../http/api-error.js';
+import { TasteService } from '../taste/taste.service.js';
 import { createBookNotFoundError } from './book-errors.js';
 import { BooksRepository, type OwnBookRow } from './books.repository.js';
 import type { Book, NewBook } from './books.schemas.js';
@@ -12,6 +13,7 @@ export class BooksService {
   constructor(
     private readonly profileLock: ProfileLock,
     private readonly books: BooksRepository,
+    private readonly taste: TasteService,
   ) {}
 
   async getBook(userId: string | undefined, id: string): Promise<Book> {
@@ -22,11 +24,20 @@ export class BooksService {
     return book;
   }
 
-  async createOwnBook(userId: string, { title, author, category }: NewBook): Promise<Book> {
+  /** Adding a book again returns the same book, with the new `category` if one is given. */
+  createOwnBook(userId: string, { title, author, category }: NewBook): Promise<Book> {
     const is_fiction = category ? category === 'fiction' : null;
     const book = buildOwnBook(userId, { title, authors: [author], is_fiction });
-    await this.addOwnBooks(userId, [book]);
-    return this.getBook(userId, book.id);
+    return this.profileLock.runExclusively(userId, async (profile) => {
+      await this.addOwnBooks(userId, [book]);
+      const storedBook = await this.getBook(userId, book.id);
+      if (is_fiction === null || is_fiction === storedBook.is_fiction) {
+        return storedBook;
+      }
+      await this.books.updateIsFiction(book.id, is_fiction);
+      await this.taste.recomputeVectors(profile);
+      return { ...storedBook, is_fiction };
+    });
   }
 
   /** Adds those of `rows` that the reader does not have yet, or none if they exceed the limit. */

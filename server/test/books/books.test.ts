@@ -59,6 +59,19 @@ describe('POST /books', () => {
     );
   });
 
+  it('moves the weights of a book that is added again with another category', async () => {
+    const reader = await createReader();
+    const book = await createBook(reader, { category: 'fiction' });
+    await reader.api.put(`/saved/${String(book.id)}`);
+
+    await createBook(reader, { category: 'nonfiction' });
+
+    expect((await reader.api.get('/taste')).body).toMatchObject({
+      fiction: { authors: [] },
+      nonfiction: { authors: [{ name: 'M. J. Venn', weight: 0.5 }] },
+    });
+  });
+
   it('keeps titles apart that have no letters', async () => {
     const reader = await createReader();
     await createBook(reader, { title: '?' });
