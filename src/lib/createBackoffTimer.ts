@@ -1,7 +1,7 @@
 const INITIAL_DELAY_MS = 1000;
 const MAX_DELAY_MS = 30_000;
 
-export interface BackoffTimer {
+interface BackoffTimer {
   isScheduled: () => boolean;
   /** Runs `task` after twice the previous delay, up to MAX_DELAY_MS. */
   schedule: (task: () => void) => void;

@@ -1,4 +1,4 @@
-export type SerialRunner = <Result>(task: () => Promise<Result>) => Promise<Result>;
+type SerialRunner = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 /** Returns a mutex: each task starts once the previous one has settled. */
 export function createSerialRunner(): SerialRunner {

@@ -11,7 +11,7 @@ import type {
 } from '@/api/generated/schema';
 import type { ListName } from '@/offline/libraryWrite';
 
-export const SLOT_LABELS: Record<Slot, string> = {
+const SLOT_LABELS: Record<Slot, string> = {
   taste: 'Taste match',
   popular: 'Popular',
   acclaimed: 'Acclaimed',

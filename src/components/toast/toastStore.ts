@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-export interface ToastOptions {
+interface ToastOptions {
   message: string;
   tone?: 'neutral' | 'error';
   action?: { label: string; onPress: () => void };

@@ -13,7 +13,7 @@ import { spacing } from '@/theme/tokens';
 import type { BookItem } from './groupByMonth';
 import { RecordRow } from './RecordRow';
 
-export interface RecordSection {
+interface RecordSection {
   title: string;
   items: BookItem[];
 }

@@ -8,7 +8,7 @@ export interface BookItem {
   record: ListRecord;
 }
 
-export interface MonthGroup {
+interface MonthGroup {
   /** The date of the group's first item. */
   date: Date;
   items: BookItem[];

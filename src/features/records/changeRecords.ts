@@ -23,7 +23,7 @@ export const LIST_LABELS: Record<ListName, string> = {
 };
 
 /** Applies `change` without a toast. The result restores every record that the change altered. */
-export function changeRecords(book: BookSummary, change: Change): Undo {
+function changeRecords(book: BookSummary, change: Change): Undo {
   const profileId = getSession()?.profile.id;
   const shown = findSetItem(book.id);
   const before = getBookRecords(book.id);

@@ -10,7 +10,7 @@ import { changeRecordsWithToast } from './changeRecords';
 
 type HistoryFields = Partial<Pick<HistoryWrite, 'source' | 'kind' | 'rating' | 'finished_on'>>;
 
-export interface BookActions {
+interface BookActions {
   save: (book: BookSummary) => void;
   dismiss: (book: BookSummary) => void;
   /** An omitted field keeps its value, and null clears it. `source` defaults to 'detail'. */

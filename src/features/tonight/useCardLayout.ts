@@ -11,7 +11,7 @@ const MIN_ACTION_ICONS_WIDTH = 390;
 const MIN_LARGE_COVER_WIDTH = 410;
 const MAX_FIXED_HEIGHT_FONT_SCALE = 1.05;
 
-export interface CardLayout {
+interface CardLayout {
   coverWidth: number;
   /** Shared by every state of a slot, so that replacing one card does not move the others. */
   contentHeight: number;

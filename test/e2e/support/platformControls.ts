@@ -16,10 +16,6 @@ export async function stallProductRequest(page: Page) {
   });
 }
 
-export async function completePendingPurchase(page: Page) {
-  await page.evaluate(() => fakeBilling.completePendingPurchase());
-}
-
 /** The preview shares text by copying it to the clipboard. */
 export function readSharedText(page: Page) {
   return page.evaluate(() => navigator.clipboard.readText());

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { receiveSignInLink } from './mailbox';
 import { createReader } from './readers';
 
-export const PASSWORD = 'three-books';
+const PASSWORD = 'three-books';
 
 export async function createReaderWithPassword() {
   const reader = await createReader({ lovedBookCount: 5 });

@@ -50,7 +50,7 @@ export function getPolarPoint([x, y]: Point, radius: number, angle: number): Poi
   return [x + radius * Math.sin(radians), y - radius * Math.cos(radians)];
 }
 
-export function formatPoint([x, y]: Point): string {
+function formatPoint([x, y]: Point): string {
   return `${x.toFixed(2)} ${y.toFixed(2)}`;
 }
 
