@@ -48,7 +48,10 @@ export const books = pgTable(
     author_search_key: text().generatedAlwaysAs(sql`build_author_search_key(authors)`),
   },
   (table) => [
-    index().on(table.owner_id),
+    // Partial, so that search cannot read the whole catalog through it instead of a trigram index.
+    index()
+      .on(table.owner_id)
+      .where(sql`${table.owner_id} IS NOT NULL`),
     index().using('gin', table.title_search_key.op('gin_trgm_ops')),
     index().using('gin', table.author_search_key.op('gin_trgm_ops')),
     check('books_category', sql`${table.is_fiction} IS NOT NULL OR ${table.owner_id} IS NOT NULL`),
