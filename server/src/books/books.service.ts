@@ -40,14 +40,15 @@ export class BooksService {
     });
   }
 
-  /** Adds those of `rows` that the reader does not have yet, or none if they exceed the limit. */
-  addOwnBooks(userId: string, rows: readonly OwnBookRow[]): Promise<void> {
-    return this.profileLock.runExclusively(userId, async () => {
-      await this.books.insertOwnBooks(userId, rows);
-      if ((await this.books.countOwnBooks(userId)) > MAX_OWN_BOOK_COUNT) {
-        const message = `A reader can have at most ${MAX_OWN_BOOK_COUNT} own books`;
-        throw new ApiError(HttpStatus.CONFLICT, 'own_book_limit_reached', message);
-      }
-    });
+  /**
+   * Adds those of `rows` that the reader does not have yet. The caller holds the profile lock, whose
+   * transaction rolls back if they exceed the limit.
+   */
+  async addOwnBooks(userId: string, rows: readonly OwnBookRow[]): Promise<void> {
+    await this.books.insertOwnBooks(userId, rows);
+    if ((await this.books.countOwnBooks(userId)) > MAX_OWN_BOOK_COUNT) {
+      const message = `A reader can have at most ${MAX_OWN_BOOK_COUNT} own books`;
+      throw new ApiError(HttpStatus.CONFLICT, 'own_book_limit_reached', message);
+    }
   }
 }
